@@ -8,7 +8,7 @@ import globals from 'globals';
 const layer = (root, folder, allowed) => ({
   target: `${root}/${folder}`,
   from: root,
-  except: [folder, ...allowed, 'node_modules'],
+  except: [...new Set([folder, ...allowed, 'node_modules'])],
   message: `${folder} may import only: ${allowed.join(', ') || 'itself'}.`,
 });
 
