@@ -1,0 +1,59 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+
+const { INT8, NUMERIC } = pg.types.builtins;
+const DEADLOCK = '40P01';
+
+// Every number stored is a whole one that fits a double, but pg gives these types as strings.
+const types = new pg.TypeOverrides();
+for (const type of [INT8, NUMERIC]) types.setTypeParser(type, Number);
+
+const statementNames = new Map();
+
+/** Has PostgreSQL parse and plan the statements in `statementNames` once per connection. */
+class Client extends pg.Client {
+  constructor(options) {
+    super(options);
+    // A connection that drops while in use fails its query. Unheard, it would also end the process.
+    this.on('error', () => {});
+  }
+
+  query(text, values, callback) {
+    const name = statementNames.get(text);
+    return super.query(name ? { name, text } : text, values, callback);
+  }
+}
+
+export function openPostgres({ databaseUrl }, log) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 5000,
+    Client,
+    types,
+  });
+  pool.on('error', (error) => log.warn(`A database connection dropped: ${error.message}`));
+  return { db: new Kysely({ dialect: new PostgresDialect({ pool }) }), engine };
+}
+
+const engine = {
+  name: 'postgres',
+  idType: 'uuid',
+  addRowNumber: (table) => table.addColumn('n', 'bigserial', (column) => column.primaryKey()),
+  keepPrepared(text) {
+    if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+  },
+  isDeadlock: (error) => error.code === DEADLOCK,
+
+  async createTextIndex(db, name) {
+    await db.schema
+      .createTable(name)
+      .addColumn('rowid', 'bigint', (column) => column.primaryKey())
+      .addColumn('words', sql`tsvector`, (column) => column.notNull())
+      .execute();
+    await db.schema.createIndex(`${name}Words`).on(name).using('gin').column('words').execute();
+  },
+  // Text cast to tsvector or tsquery skips PostgreSQL's own parser.
+  textQuery: (terms) =>
+    terms.map(({ token, whole }) => `'${token}'${whole ? '' : ':*'}`).join(' & '),
+  textMatches: (name, query) => sql`${sql.table(name)}.words @@ ${query}::tsquery`,
+};

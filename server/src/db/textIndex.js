@@ -1,0 +1,34 @@
+import { documentTokens, queryTerms, tag } from './tokens.js';
+
+/**
+ * A full-text index whose `rowid` is the `n` of a record. A search starts from the index and
+ * takes its order and cursor from `rowid`: SQLite is hundreds of times slower on the record's key.
+ * Tags are exact values that a search can require, such as `skill:figma`.
+ */
+export const textIndex = (name) => ({
+  add: ({ db }, documents) =>
+    db
+      .insertInto(name)
+      .values(
+        documents.map(({ n, text, tags = [] }) => ({
+          rowid: n,
+          words: [...documentTokens(text), ...tags.map(tag)].join(' '),
+        })),
+      )
+      .execute(),
+
+  /** `numbers` is a list or a subquery. */
+  remove: ({ db }, numbers) => db.deleteFrom(name).where('rowid', 'in', numbers).execute(),
+
+  /** The value for `matching`, or null when nothing can match: the text has no word in it. */
+  query({ engine }, text, tags = []) {
+    const terms = text ? queryTerms(text) : [];
+    if (text && terms.length === 0) return null;
+    return engine.textQuery([
+      ...terms,
+      ...tags.map((value) => ({ token: tag(value), whole: true })),
+    ]);
+  },
+
+  matching: (db, engine, query) => db.selectFrom(name).where(engine.textMatches(name, query)),
+});

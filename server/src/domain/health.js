@@ -1,0 +1,3 @@
+import { sql } from 'kysely';
+
+export const checkHealth = ({ db }) => sql`select 1`.execute(db);

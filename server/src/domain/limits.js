@@ -1,0 +1,26 @@
+import { plural } from '@freelancer-client-work/rules';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { Refusal } from './errors.js';
+
+/** At most `points` in `duration` seconds. */
+const RATES = {
+  wrongPasswords: { points: 10, duration: 60, what: 'wrong passwords' },
+};
+
+export function createLimits({ rateLimits }) {
+  const limiters = Object.fromEntries(
+    Object.entries(RATES).map(([name, rate]) => [name, new RateLimiterMemory(rate)]),
+  );
+  return {
+    /** Counts one use by `key`, or refuses it. */
+    async spend(name, key) {
+      if (!rateLimits) return;
+      await limiters[name].consume(key).catch(({ msBeforeNext }) => {
+        const retryAfter = Math.max(1, Math.ceil(msBeforeNext / 1000));
+        const message = `Too many ${RATES[name].what}. Try again in ${plural(retryAfter, 'second')}.`;
+        throw new Refusal('rate_limited', message, { retryAfter });
+      });
+    },
+    refund: (name, key) => limiters[name].reward(key),
+  };
+}

@@ -1,0 +1,36 @@
+import { notFound, Refusal, unauthorized } from './errors.js';
+
+/** Selects the people whom `userId` has blocked or is blocked by. */
+export const blockedWith = (db, userId) =>
+  db
+    .selectFrom('blocks')
+    .select('blockedId as id')
+    .where('userId', '=', userId)
+    .unionAll(db.selectFrom('blocks').select('userId as id').where('blockedId', '=', userId));
+
+/**
+ * Locks the caller and another person, so that neither can block or be deleted meanwhile.
+ * Gives the other, who must exist and have the other role.
+ */
+export async function lockPair(tx, user, otherId) {
+  const people = await tx.db
+    .selectFrom('users')
+    .select(['id', 'role', 'displayName', 'deletedAt'])
+    .where('id', 'in', [user.id, otherId])
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  if (people.find(({ id }) => id === user.id).deletedAt) throw unauthorized();
+  const other = people.find(({ role }) => role !== user.role);
+  if (!other || other.deletedAt) throw notFound('person');
+  return other;
+}
+
+export async function refuseIfBlocked({ db }, userId, otherId) {
+  const block = await db
+    .selectFrom(blockedWith(db, userId).as('blocked'))
+    .select('id')
+    .where('id', '=', otherId)
+    .executeTakeFirst();
+  if (block) throw new Refusal('blocked', 'One of you has blocked the other.');
+}

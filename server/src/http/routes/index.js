@@ -1,0 +1,23 @@
+import { accountRoutes } from './accounts.js';
+import { authRoutes } from './auth.js';
+import { healthRoutes } from './health.js';
+import { jobRoutes } from './jobs.js';
+
+/**
+ * Every route, under its heading in the API reference. A route is:
+ *
+ *   method, url, summary   each `:parameter` in the url is an id
+ *   open                   true if it needs no sign-in
+ *   role                   the only role that may call it
+ *   limit                  the rate that it counts against
+ *   query, body, response  zod schemas; with no response it answers 204
+ *   status                 if not 200 or 204
+ *   schema                 JSON Schema for what zod cannot describe, such as a file
+ *   run(ctx, { user, params, query, body, request, reply })
+ */
+export const ROUTES = {
+  Health: healthRoutes,
+  Sessions: authRoutes,
+  Account: accountRoutes,
+  Jobs: jobRoutes,
+};

@@ -1,0 +1,79 @@
+import { SECOND } from '@freelancer-client-work/rules';
+import { Server } from 'socket.io';
+import { authenticate, liveSessionIds } from '../domain/accounts/sessions.js';
+import { parse, toRefusal, unauthorized } from '../domain/errors.js';
+import { SOCKET_EVENTS } from './events.js';
+
+const SESSIONS_PER_CHECK = 500;
+
+export const createSocketServer = () =>
+  new Server({
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: 128 * 1024,
+    // A dead link must be noticed well inside the 30 s in which a message may still send itself.
+    pingInterval: 10 * SECOND,
+    pingTimeout: 8 * SECOND,
+  });
+
+/** Each socket is in two rooms, named by its user's id and its session's. No room means everyone. */
+export const createPublisher = (io) => ({
+  emit(userIds, event, payload, exceptSocketId = []) {
+    if (userIds.length > 0) io.to(userIds).except(exceptSocketId).emit(event, payload);
+  },
+  closeSessions(sessionIds) {
+    if (sessionIds.length > 0) io.in(sessionIds).disconnectSockets(true);
+  },
+});
+
+async function answer(ctx, socket, event, payload) {
+  const { user } = socket.data;
+  try {
+    if (user.expiresAt <= ctx.clock.now()) throw unauthorized();
+    if (event.limit) await ctx.limits.spend(event.limit, user.id);
+    const input = { user, payload: parse(event.payload, payload), socketId: socket.id };
+    return { ok: true, ...(await event.run(ctx, input)) };
+  } catch (error) {
+    const { code, message, retryAfter } = toRefusal(error, ctx.log);
+    return { ok: false, error: { code, message, retryAfter } };
+  }
+}
+
+export function serveSockets(io, ctx) {
+  io.use(async (socket, next) => {
+    try {
+      socket.data.user = await authenticate(ctx, socket.handshake.auth.token);
+      next();
+    } catch (error) {
+      next(new Error(toRefusal(error, ctx.log).code));
+    }
+  });
+
+  io.on('connection', (socket) => {
+    socket.join([socket.data.user.id, socket.data.user.sessionId]);
+    for (const event of SOCKET_EVENTS) {
+      socket.on(event.name, async (...args) => {
+        const ack = typeof args.at(-1) === 'function' ? args.pop() : null;
+        const result = await answer(ctx, socket, event, args[0]);
+        ack?.(result);
+        if (result.error?.code === 'unauthorized') socket.disconnect(true);
+      });
+    }
+  });
+}
+
+/** Catches tokens that expired, and sessions ended by a process that could not tell this one. */
+export async function closeEndedSockets(io, ctx) {
+  const sockets = [...io.sockets.sockets.values()];
+  for (let i = 0; i < sockets.length; i += SESSIONS_PER_CHECK) {
+    const batch = sockets.slice(i, i + SESSIONS_PER_CHECK);
+    const live = await liveSessionIds(
+      ctx,
+      batch.map(({ data }) => data.user.sessionId),
+    );
+    for (const socket of batch) {
+      const { sessionId, expiresAt } = socket.data.user;
+      if (!live.has(sessionId) || expiresAt <= ctx.clock.now()) socket.disconnect(true);
+    }
+  }
+}

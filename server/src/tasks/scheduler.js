@@ -1,0 +1,25 @@
+/** Runs each task now and then every `every` ms, never two runs of one task at once. */
+export function schedule(ctx, tasks) {
+  const runners = tasks.map(({ every, run }) => {
+    const runner = { last: Promise.resolve(), waiting: 0 };
+    runner.run = () => {
+      runner.waiting += 1;
+      runner.last = runner.last
+        .then(() => run(ctx))
+        .catch((error) => ctx.log.error({ stack: error.stack }, error.message))
+        .finally(() => (runner.waiting -= 1));
+      return runner.last;
+    };
+    runner.timer = setInterval(() => runner.waiting || runner.run(), every);
+    runner.run();
+    return runner;
+  });
+
+  return {
+    runAll: () => Promise.all(runners.map((runner) => runner.run())),
+    async stop() {
+      for (const { timer } of runners) clearInterval(timer);
+      await Promise.all(runners.map(({ last }) => last));
+    },
+  };
+}

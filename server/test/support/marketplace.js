@@ -1,0 +1,43 @@
+import { loadConfig } from '../../src/config.js';
+import { startServer } from '../../src/server.js';
+import { scratchMarketplace } from './database.js';
+import { caller, signUp } from './person.js';
+
+/** The real time, which a test can move on. */
+function movableClock() {
+  let ahead = 0;
+  return { now: () => Date.now() + ahead, advance: (ms) => (ahead += ms) };
+}
+
+/** A real server on loopback with an empty database. `env` adds settings; the rest are adapters. */
+export async function startMarketplace({ env, ...overrides } = {}) {
+  const scratch = await scratchMarketplace();
+  const clock = movableClock();
+  const start = (PORT) =>
+    startServer(loadConfig({ ...scratch.env, ...env, PORT }), { clock, ...overrides });
+
+  let server = await start('0');
+  const { port } = server;
+  const url = `http://127.0.0.1:${port}`;
+
+  return {
+    url,
+    clock,
+    env: scratch.env,
+    nobody: caller(url),
+    client: (profile) => signUp(url, 'client', profile),
+    freelancer: (profile) => signUp(url, 'freelancer', profile),
+    get ctx() {
+      return server.ctx;
+    },
+    sweep: () => server.sweep(),
+    async restart() {
+      await server.close();
+      server = await start(String(port));
+    },
+    async close() {
+      await server.close();
+      await scratch.remove();
+    },
+  };
+}
