@@ -100,6 +100,7 @@ export default [
         ...globals['shared-node-browser'],
         __DEV__: false,
         process: false,
+        require: false,
         requestAnimationFrame: false,
         cancelAnimationFrame: false,
       },

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '../../styles/layout';
+import { colors, size, space } from '../../styles/tokens';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** `middle` replaces the centred title, and `end` is the button on the right. */
+export function Header({ title, middle, end, onBack, offline }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: top }]}>
+      <View style={styles.bar}>
+        <View style={styles.side}>
+          {onBack && <IconButton boxed icon="chevron-back" label="Back" onPress={onBack} />}
+        </View>
+        <View style={layout.fill}>
+          {middle ?? (
+            <Text
+              role="heading"
+              variant="header"
+              centred
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {title}
+            </Text>
+          )}
+        </View>
+        <View style={styles.side}>{end}</View>
+      </View>
+      {offline && (
+        <View role="alert" accessible aria-live="polite" style={styles.offline}>
+          <Icon name="cloud-offline-outline" size={size.iconSmall} color="pending" />
+          <Text variant="tag" color="pending">
+            Offline
+          </Text>
+          <Text variant="caption" color="pending" style={layout.shrink}>
+            Showing what was last saved
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { backgroundColor: colors.page },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.header,
+    marginVertical: space.xs,
+    paddingHorizontal: space.md,
+  },
+  side: { minWidth: size.touch },
+  offline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    backgroundColor: colors.pendingTint,
+  },
+});

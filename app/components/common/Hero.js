@@ -1,0 +1,73 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { brandGradient, colors, radius, size, space } from '../../styles/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const CORNER_TO_CORNER = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
+
+function Fact({ icon, label, value, first }) {
+  return (
+    <View accessible style={[styles.fact, !first && styles.divided]}>
+      {icon && <Icon name={icon} size={size.iconSmall} color="gold" />}
+      <Text variant="caption" color="onBrandMuted" centred>
+        {label}
+      </Text>
+      <Text variant="label" color="onBrand" centred style={styles.value}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** The navy head of a screen. `badges` go above the title; `facts` are `{ icon, label, value }`. */
+export function Hero({ badges, title, subtitle, facts, children }) {
+  return (
+    <LinearGradient colors={brandGradient} {...CORNER_TO_CORNER} style={styles.hero}>
+      <View style={styles.circle} />
+      {badges && <View style={layout.wrap}>{badges}</View>}
+      <View style={layout.tight}>
+        <Text role="heading" aria-level={2} variant="hero" color="onBrand">
+          {title}
+        </Text>
+        {Boolean(subtitle) && <Text color="onBrandMuted">{subtitle}</Text>}
+      </View>
+      {facts && (
+        <View style={styles.facts}>
+          {facts.map((fact, place) => (
+            <Fact key={fact.label} first={place === 0} {...fact} />
+          ))}
+        </View>
+      )}
+      {children}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    gap: space.md,
+    padding: space.lg + space.xs,
+    borderRadius: radius.hero,
+    overflow: 'hidden',
+  },
+  circle: {
+    position: 'absolute',
+    top: -50,
+    right: -40,
+    width: 170,
+    height: 170,
+    borderRadius: radius.round,
+    backgroundColor: colors.faintGlass,
+  },
+  facts: {
+    flexDirection: 'row',
+    paddingVertical: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.glass,
+  },
+  fact: { flex: 1, alignItems: 'center', gap: space.xxs, paddingHorizontal: space.xs },
+  value: { maxWidth: '100%' },
+  divided: { borderLeftWidth: 1, borderLeftColor: colors.glass },
+});

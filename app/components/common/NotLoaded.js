@@ -1,0 +1,32 @@
+import { EmptyState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+
+/** What shows in place of a query's data: it is on its way, out of reach, gone or refused. */
+export function NotLoaded({ query }) {
+  if (query.error?.status === 404) {
+    return (
+      <EmptyState icon="help-circle-outline" title="No longer here" text={query.error.message} />
+    );
+  }
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="Not saved on this device"
+        text="It will load when you are back online."
+      />
+    );
+  }
+  if (query.error && !query.isFetching) {
+    const action = { title: 'Try again', onPress: () => query.refetch() };
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        title="That didn't load"
+        text={query.error.message}
+        action={action}
+      />
+    );
+  }
+  return <Skeleton />;
+}

@@ -1,0 +1,46 @@
+import { Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, size, space } from '../../styles/tokens';
+import { ToastHost } from './ToastHost';
+
+/** The modal layer under sheets and dialogs. A tap outside, Escape and Android's Back close it. */
+export function Overlay({ visible, label, place, onClose, onDismiss, children }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      aria-label={label}
+      visible={visible}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <GestureHandlerRootView onAccessibilityEscape={onClose}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.column, { justifyContent: place, paddingTop: top + space.xl }]}
+        >
+          {children}
+        </KeyboardAvoidingView>
+        {visible && <ToastHost />}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.column,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { Avatar } from './Avatar';
+import { Text } from './Text';
+
+/** An avatar, a name and a line under it. `children` go at the far end. */
+export function PersonRow({ name, detail, children }) {
+  return (
+    <View style={layout.wideRow}>
+      <Avatar name={name} />
+      <View style={layout.fill}>
+        <Text variant="label" numberOfLines={1}>
+          {name}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="small" color="muted" numberOfLines={2}>
+            {detail}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}

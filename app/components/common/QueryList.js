@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, space } from '../../styles/tokens';
+import { toast } from '../../utils/toast';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { NotLoaded } from './NotLoaded';
+
+const NONE = [];
+// New rows arrive at the top, where they should be seen, not held out of view.
+const FOLLOW_TOP = { disabled: true };
+
+const keyOf = (item) => item.id;
+const Gap = () => <View style={styles.gap} />;
+
+function MorePages({ query }) {
+  if (query.isFetchNextPageError) {
+    return <Button kind="plain" title="Load more" onPress={() => query.fetchNextPage()} />;
+  }
+  if (!query.isFetchingNextPage) return null;
+  return <ActivityIndicator aria-label="Loading more" color={colors.brand} style={styles.more} />;
+}
+
+/**
+ * The list of a `useList` query, with its loading, empty, error, offline and paging states.
+ * `header` shows in all of them. `empty` is the props of an EmptyState.
+ */
+export function QueryList({ query, renderItem, header, empty, roomBelow = 0, ...props }) {
+  const [pulling, setPulling] = useState(false);
+  const paddingBottom = space.lg + roomBelow + useSafeAreaInsets().bottom;
+
+  async function pull() {
+    setPulling(true);
+    const { error } = await query.refetch();
+    setPulling(false);
+    if (error) toast.failure(error);
+  }
+
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetchingNextPage)
+      query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <FlashList
+      data={query.data?.items ?? NONE}
+      renderItem={({ item }) => renderItem(item)}
+      keyExtractor={keyOf}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+      ListEmptyComponent={
+        query.data ? empty && <EmptyState {...empty} /> : <NotLoaded query={query} />
+      }
+      ListFooterComponent={<MorePages query={query} />}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+      maintainVisibleContentPosition={FOLLOW_TOP}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      refreshing={pulling && !query.isPaused}
+      onRefresh={pull}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  header: { gap: space.md, paddingBottom: space.md },
+  gap: { height: space.md },
+  more: { padding: space.lg },
+});

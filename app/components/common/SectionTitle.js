@@ -1,0 +1,15 @@
+import { View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { Text } from './Text';
+
+/** The heading of a group of cards. `children` go at the far end. */
+export function SectionTitle({ title, children }) {
+  return (
+    <View style={layout.row}>
+      <Text role="heading" aria-level={2} variant="title" style={layout.fill}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}

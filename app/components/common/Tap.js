@@ -1,0 +1,19 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { size } from '../../styles/tokens';
+
+/** Anything that can be pressed: a button unless `role` says otherwise, and big enough for a thumb. */
+export function Tap({ label, style, ...props }) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: size.touch, minHeight: size.touch },
+  pressed: { opacity: 0.7 },
+});

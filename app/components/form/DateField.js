@@ -1,0 +1,27 @@
+import { useController } from 'react-hook-form';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { DatePicker } from './DatePicker';
+import { Field, InputBox } from './Field';
+
+/** An optional day from today on. Its value is `YYYY-MM-DD`, or null. */
+export function DateField({ control, name, label, hint, style }) {
+  const { field, fieldState } = useController({ control, name });
+  const { value, onChange } = field;
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message} style={style}>
+      <InputBox invalid={fieldState.invalid}>
+        <Icon name="calendar-outline" color="muted" />
+        <DatePicker label={label} value={value} onChange={onChange} />
+        {Boolean(value) && (
+          <IconButton
+            icon="close-circle"
+            color="muted"
+            label="Clear the date"
+            onPress={() => onChange(null)}
+          />
+        )}
+      </InputBox>
+    </Field>
+  );
+}

@@ -1,0 +1,43 @@
+import { formatCount, textLength } from '@freelancer-client-work/rules';
+import { useController } from 'react-hook-form';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Field } from './Field';
+import { Input } from './Input';
+
+function Counter({ text, min = 0, max }) {
+  const length = textLength(text);
+  const missing = min - length;
+  return (
+    <Text variant="small" color={length > max ? 'dangerDeep' : 'muted'}>
+      {missing > 0 ? `${missing} more needed` : `${formatCount(length)} / ${formatCount(max)}`}
+    </Text>
+  );
+}
+
+/** A form's text field. `counted` is its `{ min, max }` from `rules`, and `lines` makes it tall. */
+export function TextField({ control, name, label, hint, icon, counted, style, ...props }) {
+  const { field, fieldState } = useController({ control, name });
+  const { value, onChange, onBlur, ref } = field;
+  const text = value ?? '';
+  return (
+    <Field
+      label={label}
+      hint={hint}
+      error={fieldState.error?.message}
+      aside={counted && <Counter text={text} {...counted} />}
+      style={style}
+    >
+      <Input
+        ref={ref}
+        label={label}
+        invalid={fieldState.invalid}
+        start={icon && <Icon name={icon} color="muted" />}
+        value={text}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        {...props}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { CountBadge } from '../components/common/CountBadge';
+import { Icon } from '../components/common/Icon';
+import { Tap } from '../components/common/Tap';
+import { Text } from '../components/common/Text';
+import { layout } from '../styles/layout';
+import { colors, size, space } from '../styles/tokens';
+
+function Tab({ title, icon, count, selected, onPress }) {
+  const color = selected ? 'brand' : 'muted';
+  return (
+    <Tap
+      role="tab"
+      aria-selected={selected}
+      label={count ? `${title}, ${count} waiting` : title}
+      style={[layout.centred, styles.tab]}
+      onPress={onPress}
+    >
+      <View>
+        <Icon name={selected ? icon : `${icon}-outline`} size={size.iconLarge} color={color} />
+        <CountBadge count={count} style={styles.count} />
+      </View>
+      <Text variant="tab" color={color} maxFontSizeMultiplier={1.1}>
+        {title}
+      </Text>
+    </Tap>
+  );
+}
+
+/** `counts` holds each tab's badge, by route name. */
+export function TabBar({ state, descriptors, navigation, insets, counts }) {
+  function open(route) {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(route.name);
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, place) => (
+        <Tab
+          key={route.key}
+          title={descriptors[route.key].options.title}
+          icon={descriptors[route.key].options.icon}
+          count={counts[route.name]}
+          selected={place === state.index}
+          onPress={() => open(route)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, minHeight: size.tabBar, gap: space.xxs },
+  count: { position: 'absolute', top: -space.xs, left: space.lg },
+});

@@ -1,0 +1,5 @@
+import { EmptyState } from '../../components/common/EmptyState';
+
+export function InvitationDetailScreen() {
+  return <EmptyState icon="construct-outline" title="Not built yet" />;
+}

@@ -1,0 +1,1 @@
+export const createChat = () => ({ async start() {}, setForeground() {}, close() {} });

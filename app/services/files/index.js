@@ -1,0 +1,2 @@
+export const createFiles = () => ({ async wipe() {} });
+export async function wipeFiles() {}

@@ -1,0 +1,89 @@
+import { jwtDecode } from 'jwt-decode';
+import { createApi } from '../../api';
+import { createStore } from '../../utils/store';
+import { wipeFiles } from '../files';
+import { serverUrl } from '../serverUrl';
+import { wipeStorage } from '../storage';
+import { credentials } from './credentials';
+import { openSession } from './openSession';
+
+function ownerOf(token) {
+  try {
+    return jwtDecode(token).sub;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Signs people in and out. Its state is `{ ready, session, expired }`. */
+export function createAuth() {
+  const state = createStore({ ready: false, session: null, expired: false });
+  const { account } = createApi({ baseUrl: serverUrl });
+  let leaving = Promise.resolve();
+
+  async function open(token, user) {
+    const onUnauthorized = () => leave(session, { expired: true });
+    const session = await openSession({ token, user, onUnauthorized });
+    state.set({ ready: true, session, expired: false });
+  }
+
+  async function enter({ token, user }) {
+    await leaving;
+    const lastUser = await credentials.readLastUser();
+    if (lastUser && lastUser !== user.id)
+      await Promise.all([wipeStorage(lastUser), wipeFiles(lastUser)]);
+    await credentials.saveLastUser(user.id);
+    await credentials.saveToken(token);
+    await open(token, user);
+  }
+
+  /** An expired session keeps its outbox and drafts, in case the same person signs in again. */
+  function leave(session, { expired }) {
+    if (session.signal.aborted) return leaving;
+    session.close();
+    state.set({ ready: true, session: null, expired });
+    leaving = Promise.allSettled([
+      credentials.forgetToken(),
+      wipeStorage(session.userId, { keepOwn: expired }),
+      session.files.wipe({ keepOwn: expired }),
+    ]);
+    return leaving;
+  }
+
+  return {
+    getState: state.get,
+    subscribe: state.subscribe,
+
+    async start() {
+      const [token, lastUser] = await Promise.all([
+        credentials.readToken(),
+        credentials.readLastUser(),
+      ]);
+      // The keychain can outlive an uninstall. The note of the last user cannot.
+      if (ownerOf(token) === lastUser) await open(token);
+      else state.set({ ready: true, session: null, expired: false });
+    },
+    stop: () => state.get().session?.close(),
+
+    signIn: async (form) => enter(await account.signIn(form)),
+    signUp: async (form) => enter(await account.signUp(form)),
+
+    signOut() {
+      const { session } = state.get();
+      // Signing out works offline too. The token then leaves this device without being revoked.
+      createApi({ baseUrl: serverUrl, getToken: session.getToken })
+        .account.signOut()
+        .catch(() => {});
+      return leave(session, { expired: false });
+    },
+
+    async deleteAccount(form) {
+      const { session } = state.get();
+      // Apart from the session, which may end first: the server closes its socket on deletion.
+      await createApi({ baseUrl: serverUrl, getToken: session.getToken }).account.remove(form);
+      await leave(session, { expired: false });
+      state.set({ ...state.get(), expired: false });
+      await Promise.all([wipeStorage(session.userId), wipeFiles(session.userId)]);
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { space } from './tokens';
+
+/** The arrangements that nearly every component needs. */
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wideRow: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  tight: { gap: space.xs },
+  stack: { gap: space.md },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,1 @@
+export const typeface = (name) => `${name}, system-ui, sans-serif`;

@@ -1,0 +1,35 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const SHOWN_FOR = { success: 3000, notice: 5000, error: 6000 };
+
+let current = null;
+
+function show(type, text, { detail, icon, onPress } = {}) {
+  const toast = { type, text1: text, text2: detail, props: { icon, onPress } };
+  current = { toast, until: Date.now() + SHOWN_FOR[type] };
+  resumeToast();
+  AccessibilityInfo.announceForAccessibility([text, detail].filter(Boolean).join('. '));
+}
+
+/** Shows the current toast in whichever host is now on top, for what is left of its time. */
+export function resumeToast() {
+  const visibilityTime = current ? current.until - Date.now() : 0;
+  if (visibilityTime > 0) Toast.show({ ...current.toast, visibilityTime });
+}
+
+export function hideToast() {
+  current = null;
+  Toast.hide();
+}
+
+export const toast = {
+  success: (text) => show('success', text),
+  error: (text, options) => show('error', text, options),
+  /** A banner. `options` are `detail`, `icon` and `onPress`. */
+  notice: (text, options) => show('notice', text, options),
+  /** Says why a call failed, unless it was called off or the session has ended anyway. */
+  failure(error) {
+    if (error.code !== 'cancelled' && error.code !== 'unauthorized') show('error', error.message);
+  },
+};

@@ -1,0 +1,60 @@
+import { join } from 'node:path';
+import { expect } from '@playwright/test';
+import axe from 'axe-core';
+
+const TOUCH_TARGET = 44;
+const CONTROLS =
+  'input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
+
+function smallTargets([selector, least]) {
+  return [...document.querySelectorAll(selector)]
+    .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden=true]'))
+    .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < least)
+    .map((control) => control.ariaLabel ?? control.textContent);
+}
+
+/** One person's phone, in the words of what they see. Names match whole unless given as a RegExp. */
+export function phoneOn(page) {
+  const role = (kind) => (name) =>
+    page.getByRole(kind, { name, exact: true }).filter({ visible: true });
+  // Covered tabs stay in the page, hidden only from assistive technology.
+  const onScreen = page.locator(':visible:not([aria-hidden=true] *)');
+  const phone = {
+    page,
+    button: role('button'),
+    radio: role('radio'),
+    heading: role('heading'),
+    tab: (title) => role('tab')(new RegExp(`^${title}`)),
+    field: (label) =>
+      page.getByLabel(label, { exact: true }).and(onScreen).and(page.locator('input, textarea')),
+    /** Any text on screen that holds `text`. */
+    text: (text) => page.getByText(text).and(onScreen),
+    dialog: () => page.getByRole('dialog').last(),
+    /** A toast, a field's error or the Offline banner. */
+    alert: (text) => page.getByRole('alert').filter({ hasText: text }),
+
+    tap: (name) => phone.button(name).last().click(),
+    sees: (text) => expect(phone.text(text).first()).toBeVisible(),
+    async fill(values) {
+      for (const [label, value] of Object.entries(values)) await phone.field(label).fill(value);
+    },
+    setOffline: (offline) => page.context().setOffline(offline),
+
+    /** Checks that what is on screen is accessible. With SHOTS set to a folder, saves its picture. */
+    async inspect(name) {
+      await page.evaluate(axe.source);
+      if (process.env.SHOTS)
+        await page.screenshot({ path: join(process.env.SHOTS, `${name}.png`) });
+      const { violations } = await page.evaluate(() =>
+        window.axe.run({ resultTypes: ['violations'] }),
+      );
+      const problems = violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html }) => `${id}: ${html}`),
+      );
+      expect.soft(problems, `axe on ${name}`).toEqual([]);
+      const small = await page.evaluate(smallTargets, [CONTROLS, TOUCH_TARGET]);
+      expect.soft(small, `small touch targets on ${name}`).toEqual([]);
+    },
+  };
+  return phone;
+}
