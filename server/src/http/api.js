@@ -1,7 +1,7 @@
 import { id } from '@freelancer-client-work/rules';
 import { z } from 'zod';
 import { authenticate } from '../domain/accounts/sessions.js';
-import { forbidden, notFound, parse } from '../domain/errors.js';
+import { forbidden, notFound, parse, Refusal } from '../domain/errors.js';
 import { ROUTES } from './routes/index.js';
 import { failure } from './shapes.js';
 
@@ -76,10 +76,13 @@ export async function api(app, { ctx }) {
   // Requests are checked by the schemas in `rules`, which also clean them, not by Ajv.
   app.setValidatorCompiler(() => () => true);
 
-  // Many HTTP clients label every POST as JSON, even an action that has no body.
+  // Many HTTP clients give every POST a content type, even an action that has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
     text ? parseJson(request, text, done) : done(null),
+  );
+  app.addContentTypeParser('*', { parseAs: 'string' }, (_request, text, done) =>
+    done(text ? new Refusal('bad_request', 'Send the body as application/json.') : null),
   );
 
   for (const [tag, routes] of Object.entries(ROUTES)) {
