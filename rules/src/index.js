@@ -8,6 +8,7 @@ export * from './files.js';
 export * from './invitations.js';
 export * from './jobs.js';
 export * from './money.js';
+export * from './moves.js';
 export * from './notifications.js';
 export * from './offers.js';
 export * from './proposals.js';

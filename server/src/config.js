@@ -17,6 +17,7 @@ const settings = z
       .toUpperCase()
       .regex(/^[A-Z]{3}$/, 'must be three letters, such as USD')
       .default('USD'),
+    STORAGE_MB: z.coerce.number('must be a number').positive('must be above 0').default(10_240),
     RATE_LIMITS: z.enum(['on', 'off'], 'must be on or off').default('on'),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'fatal', 'silent']).default('info'),
   })
@@ -48,6 +49,7 @@ export function loadConfig(variables) {
     databaseUrl: env.DATABASE_URL,
     jwtSecret: env.JWT_SECRET ?? storedSecret(dataDir),
     currency: env.CURRENCY,
+    storageBytes: env.STORAGE_MB * 1024 * 1024,
     rateLimits: env.RATE_LIMITS === 'on',
     logLevel: env.LOG_LEVEL,
   };

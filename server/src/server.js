@@ -1,5 +1,9 @@
 import { SECOND } from '@freelancer-client-work/rules';
 import pino from 'pino';
+import { createFileStore } from './adapters/fileStore.js';
+import { detectFileType } from './adapters/fileType.js';
+import { createImages } from './adapters/images/index.js';
+import { testProcessor } from './adapters/testProcessor.js';
 import { createTokens } from './adapters/tokens.js';
 import { openDatabase } from './db/index.js';
 import { createLimits } from './domain/limits.js';
@@ -27,6 +31,10 @@ export async function startServer(config, overrides = {}) {
     publisher: createPublisher(io),
     limits: createLimits(config),
     tokens: createTokens(config.jwtSecret),
+    fileStore: createFileStore(config),
+    detectFileType,
+    images: createImages(),
+    processor: testProcessor,
     ...overrides,
   };
 
@@ -43,7 +51,7 @@ export async function startServer(config, overrides = {}) {
     // Closing the transports, unlike disconnecting the sockets, makes apps reconnect by themselves.
     await Promise.all([http.close(), io.close(), tasks.stop()]);
     clearTimeout(impatience);
-    await ctx.db.destroy();
+    await Promise.all([ctx.db.destroy(), ctx.images.close()]);
   }
 
   try {

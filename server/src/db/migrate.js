@@ -1,29 +1,54 @@
 import { readdir } from 'node:fs/promises';
-import { Migrator } from 'kysely';
+import { Migrator, sql } from 'kysely';
 
 const FOLDER = new URL('migrations/', import.meta.url);
 
 /** What a migration builds with. Amounts, times and flags are all integers. */
 function tools(db, engine) {
   const table = (name) => db.schema.createTable(name);
+  const required = (column) => column.notNull();
+  const belongsTo = (parent) => (column) => column.notNull().references(`${parent}.id`);
+  const index = (name, columns) =>
+    db.schema
+      .createIndex([name, ...columns].join('_'))
+      .on(name)
+      .columns(columns);
+
+  /** A table whose rows have a public `id`, and a rising `n` for order and cursors. */
+  const records = (name) =>
+    engine
+      .addRowNumber(table(name))
+      .addColumn('id', engine.idType, (column) => column.notNull().unique())
+      .addColumn('createdAt', 'bigint', required);
+
+  /** Makes a table of dealings between a job's client and a freelancer, who can have one `live` at a time. */
+  async function createDealings(name, live, addColumns) {
+    await addColumns(
+      records(name)
+        .addColumn('jobId', engine.idType, belongsTo('jobs'))
+        .addColumn('clientId', engine.idType, belongsTo('users'))
+        .addColumn('freelancerId', engine.idType, belongsTo('users'))
+        .addColumn('status', 'text', required),
+    ).execute();
+    for (const key of ['jobId', 'clientId', 'freelancerId'])
+      await index(name, [key, 'n']).execute();
+    await index(name, ['jobId', 'freelancerId', 'n']).execute();
+    await index(name, ['jobId', 'freelancerId'])
+      .unique()
+      .where(sql.ref('status'), 'in', live)
+      .execute();
+  }
+
   return {
     db,
     ID: engine.idType,
-    required: (column) => column.notNull(),
+    required,
     startsAt: (value) => (column) => column.notNull().defaultTo(value),
-    belongsTo: (parent) => (column) => column.notNull().references(`${parent}.id`),
+    belongsTo,
     table,
-    /** A table whose rows have a public `id`, and a rising `n` for order and cursors. */
-    records: (name) =>
-      engine
-        .addRowNumber(table(name))
-        .addColumn('id', engine.idType, (column) => column.notNull().unique())
-        .addColumn('createdAt', 'bigint', (column) => column.notNull()),
-    index: (name, columns) =>
-      db.schema
-        .createIndex([name, ...columns].join('_'))
-        .on(name)
-        .columns(columns),
+    records,
+    index,
+    createDealings,
     createTextIndex: (name) => engine.createTextIndex(db, name),
   };
 }

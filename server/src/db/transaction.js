@@ -2,7 +2,7 @@ const ATTEMPTS = 3;
 
 /**
  * Runs `work(tx)` in one transaction. `tx` is `ctx` with its `db` swapped, the time as `now`, and
- * `afterCommit(effect)`. `work` may run again after a deadlock, and on SQLite it holds up everyone
+ * `afterCommit((ctx) => …)`. `work` may run again after a deadlock, and on SQLite it holds up everyone
  * else, so it awaits nothing but its own queries.
  *
  * Lock rows with `forNoKeyUpdate()`, in the order users, job, contract, conversation.
@@ -22,7 +22,7 @@ export async function transact(ctx, work, attempt = 1) {
   for (const effect of effects) {
     // The change is stored by now, so a failing effect must not make it look refused.
     try {
-      await effect();
+      await effect(ctx);
     } catch (error) {
       ctx.log.error(error);
     }

@@ -5,6 +5,8 @@ import { Refusal } from './errors.js';
 /** At most `points` in `duration` seconds. */
 const RATES = {
   wrongPasswords: { points: 10, duration: 60, what: 'wrong passwords' },
+  uploads: { points: 300, duration: 600, what: 'uploads' },
+  invitations: { points: 200, duration: 3600, what: 'invitations' },
 };
 
 export function createLimits({ rateLimits }) {

@@ -34,3 +34,15 @@ export async function refuseIfBlocked({ db }, userId, otherId) {
     .executeTakeFirst();
   if (block) throw new Refusal('blocked', 'One of you has blocked the other.');
 }
+
+/** Locks the caller's own row and gives it, unless the account has just been deleted. */
+export async function lockSelf(tx, user) {
+  const row = await tx.db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', user.id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (row.deletedAt) throw unauthorized();
+  return row;
+}

@@ -1,5 +1,5 @@
-// From how values are stored to how they are sent.
-import { toAmount } from '@freelancer-client-work/rules';
+// Between how values are stored and how they are sent.
+import { toAmount, toHundredths } from '@freelancer-client-work/rules';
 
 export const isoTime = (time) => (time === null ? null : new Date(time).toISOString());
 
@@ -13,3 +13,5 @@ export function page(rows, limit, present, cursorOf = (row) => [row.n]) {
     nextCursor: rows.length > limit ? cursorOf(shown.at(-1)).join('.') : null,
   };
 }
+
+export const storedAmount = (amount) => (amount ? toHundredths(amount) : null);

@@ -1,3 +1,4 @@
+import multipart from '@fastify/multipart';
 import { id } from '@freelancer-client-work/rules';
 import { z } from 'zod';
 import { authenticate } from '../domain/accounts/sessions.js';
@@ -84,6 +85,8 @@ export async function api(app, { ctx }) {
   app.addContentTypeParser('*', { parseAs: 'string' }, (_request, text, done) =>
     done(text ? new Refusal('bad_request', 'Send the body as application/json.') : null),
   );
+
+  await app.register(multipart);
 
   for (const [tag, routes] of Object.entries(ROUTES)) {
     for (const route of routes) mount(app, ctx, route, tag);

@@ -37,3 +37,6 @@ export const failure = z.object({
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
 });
+
+/** An optional filter on a status. */
+export const oneOf = (values) => z.enum(values, `Choose one of: ${values.join(', ')}.`).optional();

@@ -1,4 +1,13 @@
-export async function up({ records, index, ID, required, startsAt, belongsTo }) {
+export async function up({
+  records,
+  table,
+  index,
+  createTextIndex,
+  ID,
+  required,
+  startsAt,
+  belongsTo,
+}) {
   // A deleted account keeps its row, emptied, because conversations and contracts point to it.
   await records('users')
     .addColumn('role', 'text', required)
@@ -14,6 +23,17 @@ export async function up({ records, index, ID, required, startsAt, belongsTo }) 
     .addColumn('pushToken', 'text')
     .addColumn('deletedAt', 'bigint')
     .execute();
+
+  await createTextIndex('freelancerSearch');
+  // A row for each skill of each freelancer. `alerts` is whether they want to hear of new jobs.
+  await table('freelancerSkills')
+    .addColumn('skill', 'text', required)
+    .addColumn('userN', 'bigint', required)
+    .addColumn('alerts', 'integer', required)
+    .addPrimaryKeyConstraint('freelancerSkills_key', ['skill', 'userN'])
+    .execute();
+  await index('freelancerSkills', ['userN', 'skill']).execute();
+  await index('freelancerSkills', ['alerts', 'skill', 'userN']).execute();
 
   await records('sessions')
     .addColumn('userId', ID, belongsTo('users'))

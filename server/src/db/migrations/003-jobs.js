@@ -1,4 +1,13 @@
-export async function up({ records, index, createTextIndex, ID, required, startsAt, belongsTo }) {
+export async function up({
+  records,
+  table,
+  index,
+  createTextIndex,
+  ID,
+  required,
+  startsAt,
+  belongsTo,
+}) {
   await records('jobs')
     .addColumn('clientId', ID, belongsTo('users'))
     .addColumn('title', 'text', required)
@@ -11,7 +20,13 @@ export async function up({ records, index, createTextIndex, ID, required, starts
     .addColumn('status', 'text', startsAt('open'))
     .addColumn('deletedAt', 'bigint')
     .execute();
-  await index('jobs', ['status', 'n']).execute();
+  await index('jobs', ['status', 'n', 'budgetType', 'budget']).execute();
   await index('jobs', ['clientId', 'n']).execute();
   await createTextIndex('jobSearch');
+
+  // New jobs whose alerts are still going out, and the last freelancer who has had one.
+  await table('jobAlerts')
+    .addColumn('jobId', ID, (column) => column.primaryKey())
+    .addColumn('lastUserN', 'bigint', startsAt(0))
+    .execute();
 }

@@ -1,4 +1,7 @@
-import { DEFAULT_NOTIFY } from '@freelancer-client-work/rules';
+import { DEFAULT_NOTIFY, toHundredths } from '@freelancer-client-work/rules';
+import { transact } from '../../db/transaction.js';
+import { indexFreelancer } from '../freelancers/search.js';
+import { lockSelf } from '../people.js';
 import { isoTime, wireAmount } from '../wire.js';
 
 /** The account as its owner sees it. */
@@ -26,3 +29,36 @@ export async function readAccount(ctx, user) {
     .executeTakeFirst();
   return presentAccount(ctx, row);
 }
+
+export const updateAccount = (ctx, user, { displayName, notify, ...profile }) =>
+  transact(ctx, async (tx) => {
+    const before = await lockSelf(tx, user);
+    const { skills, hourlyRate, ...text } = user.role === 'freelancer' ? profile : {};
+    const row = await changeAccount(tx, user.id, {
+      ...text,
+      displayName,
+      skills: skills && JSON.stringify(skills),
+      hourlyRate: hourlyRate && toHundredths(hourlyRate),
+      notify: JSON.stringify({ ...JSON.parse(before.notify), ...notify }),
+    });
+    return presentAccount(tx, row);
+  });
+
+export async function changeAccount(tx, id, changes) {
+  const row = await tx.db
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+  await indexFreelancer(tx, row);
+  return row;
+}
+
+export const setPushToken = ({ db }, user, { token }) =>
+  db
+    .updateTable('users')
+    .set({ pushToken: token })
+    .where('id', '=', user.id)
+    .where('deletedAt', 'is', null)
+    .execute();

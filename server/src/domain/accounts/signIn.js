@@ -1,22 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { hash, verify } from '@node-rs/argon2';
 import { transact } from '../../db/transaction.js';
 import { invalid } from '../errors.js';
+import { indexFreelancer } from '../freelancers/search.js';
+import { checkPassword, hashPassword } from './passwords.js';
 import { presentAccount, readAccount } from './profile.js';
 import { endSessions, renewSession, startSession } from './sessions.js';
 
-// An unknown email is checked against this, so that it takes as long as a wrong password.
-const DECOY_HASH = await hash(randomUUID());
-
 const WRONG_CREDENTIALS = 'That email and password do not match.';
-
-/** Refuses with `message` unless `password` is the account's. */
-export async function checkPassword(ctx, { email, passwordHash }, password, message) {
-  // Spent first and given back, so that guesses made at once are all counted.
-  await ctx.limits.spend('wrongPasswords', email);
-  if (!(await verify(passwordHash ?? DECOY_HASH, password))) throw invalid({ password: message });
-  await ctx.limits.refund('wrongPasswords', email);
-}
 
 const enter = async (tx, row) => ({
   token: await startSession(tx, row),
@@ -24,7 +14,7 @@ const enter = async (tx, row) => ({
 });
 
 export async function signUp(ctx, { password, ...account }) {
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
   return transact(ctx, async (tx) => {
     const row = await tx.db
       .insertInto('users')
@@ -33,6 +23,7 @@ export async function signUp(ctx, { password, ...account }) {
       .returningAll()
       .executeTakeFirst();
     if (!row) throw invalid({ email: 'That email already has an account. Sign in instead.' });
+    await indexFreelancer(tx, row);
     return enter(tx, row);
   });
 }

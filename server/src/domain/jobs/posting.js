@@ -2,24 +2,70 @@ import { randomUUID } from 'node:crypto';
 import { toHundredths } from '@freelancer-client-work/rules';
 import { transact } from '../../db/transaction.js';
 import { announceChange } from '../changes.js';
-import { presentJob } from './records.js';
+import { endJob } from '../endings.js';
+import { conflict } from '../errors.js';
+import { lockSelf } from '../people.js';
+import { queueAlerts } from './alerts.js';
+import { isBudgetTypeLocked, readJob } from './reading.js';
+import { lockOwnJob, presentJob } from './records.js';
+import { indexJob, jobIndex } from './search.js';
 
-export const postJob = (ctx, user, { skills, budget, singleHire = true, ...job }) =>
+/** Fields that were left out stay undefined, which Kysely skips. */
+const stored = ({ skills, budget, singleHire, ...rest }) => ({
+  ...rest,
+  skills: skills && JSON.stringify(skills),
+  budget: budget && toHundredths(budget),
+  singleHire: singleHire === undefined ? undefined : Number(singleHire),
+});
+
+export const postJob = (ctx, user, form) =>
   transact(ctx, async (tx) => {
+    await lockSelf(tx, user);
     const row = await tx.db
       .insertInto('jobs')
       .values({
-        ...job,
+        ...stored({ singleHire: true, ...form }),
         id: randomUUID(),
         clientId: user.id,
-        skills: JSON.stringify(skills),
-        budget: toHundredths(budget),
         currency: tx.config.currency,
-        singleHire: Number(singleHire),
         createdAt: tx.now,
       })
       .returningAll()
       .executeTakeFirst();
+    await indexJob(tx, row);
+    await queueAlerts(tx, row.id, form.skills);
     announceChange(tx, [user.id], 'job', row.id);
-    return presentJob({ ...row, clientName: user.displayName });
+    return {
+      ...presentJob({ ...row, clientName: user.displayName }),
+      proposalCount: 0,
+      invitationCount: 0,
+    };
+  });
+
+export const editJob = (ctx, user, id, form) =>
+  transact(ctx, async (tx) => {
+    const { budgetType } = await lockOwnJob(tx, user, id);
+    if (form.budgetType && form.budgetType !== budgetType && (await isBudgetTypeLocked(tx, id))) {
+      throw conflict("The budget type can't change once a job has a proposal or an offer.");
+    }
+    const row = await tx.db
+      .updateTable('jobs')
+      .set({ budgetType, ...stored(form) })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirst();
+    if (row.status === 'open') {
+      await jobIndex.remove(tx, [row.n]);
+      await indexJob(tx, row);
+    }
+    announceChange(tx, [user.id], 'job', id);
+    return readJob(tx, user, id);
+  });
+
+export const closeJob = (ctx, user, id) =>
+  transact(ctx, async (tx) => {
+    const job = await lockOwnJob(tx, user, id);
+    if (job.status === 'filled') throw conflict('This job has been filled.');
+    if (job.status === 'open') await endJob(tx, job, 'closed');
+    return readJob(tx, user, id);
   });

@@ -1,4 +1,4 @@
-import { conflict, notFound } from '../errors.js';
+import { notFound } from '../errors.js';
 import { isoTime, wireAmount } from '../wire.js';
 
 export const selectJobs = (db) =>
@@ -20,6 +20,7 @@ export const presentJob = (row) => ({
   currency: row.currency,
   singleHire: row.singleHire === 1,
   status: row.status,
+  deleted: Boolean(row.deletedAt),
   createdAt: isoTime(row.createdAt),
 });
 
@@ -30,18 +31,19 @@ export async function jobsById({ db }, ids) {
   return new Map(rows.map((row) => [row.id, presentJob(row)]));
 }
 
-/** Every move of a job's invitations, proposals and offers takes this lock, then reads them. */
-export async function lockJob(tx, id) {
-  const job = await tx.db
-    .selectFrom('jobs')
-    .selectAll()
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (!job) throw notFound('job');
+const jobWithId = ({ db }, id) => db.selectFrom('jobs').selectAll().where('id', '=', id);
+
+export async function findJob(ctx, id) {
+  const job = await jobWithId(ctx, id).executeTakeFirst();
+  if (!job || job.deletedAt) throw notFound('job');
   return job;
 }
 
-export function refuseUnlessOpen(job) {
-  if (job.status !== 'open') throw conflict(`This job has been ${job.status}.`);
+/** Every move of a job's invitations, proposals and offers takes this lock, then reads them. */
+export const lockJob = (tx, id) => jobWithId(tx, id).forNoKeyUpdate().executeTakeFirst();
+
+export async function lockOwnJob(tx, user, id) {
+  const job = await lockJob(tx, id);
+  if (job?.clientId !== user.id) throw notFound('job');
+  return job;
 }

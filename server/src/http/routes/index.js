@@ -1,7 +1,14 @@
 import { accountRoutes } from './accounts.js';
+import { attachmentRoutes } from './attachments.js';
 import { authRoutes } from './auth.js';
+import { contractRoutes } from './contracts.js';
+import { freelancerRoutes } from './freelancers.js';
 import { healthRoutes } from './health.js';
+import { invitationRoutes } from './invitations.js';
 import { jobRoutes } from './jobs.js';
+import { notificationRoutes } from './notifications.js';
+import { offerRoutes } from './offers.js';
+import { proposalRoutes } from './proposals.js';
 
 /**
  * Every route, under its heading in the API reference. A route is:
@@ -20,4 +27,11 @@ export const ROUTES = {
   Sessions: authRoutes,
   Account: accountRoutes,
   Jobs: jobRoutes,
+  Freelancers: freelancerRoutes,
+  Invitations: invitationRoutes,
+  Proposals: proposalRoutes,
+  Offers: offerRoutes,
+  Contracts: contractRoutes,
+  Files: attachmentRoutes,
+  Notifications: notificationRoutes,
 };

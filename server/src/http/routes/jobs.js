@@ -1,7 +1,9 @@
-import { jobForm } from '@freelancer-client-work/rules';
+import { jobFilters, jobForm } from '@freelancer-client-work/rules';
 import { z } from 'zod';
-import { postJob } from '../../domain/jobs/posting.js';
-import { money, person, time, uuid } from '../shapes.js';
+import { closeJob, editJob, postJob } from '../../domain/jobs/posting.js';
+import { listOwnJobs, readJob } from '../../domain/jobs/reading.js';
+import { searchJobs } from '../../domain/jobs/search.js';
+import { count, listOf, money, oneOf, paging, person, time, uuid } from '../shapes.js';
 
 export const jobRecord = z.object({
   id: uuid,
@@ -15,10 +17,55 @@ export const jobRecord = z.object({
   currency: z.string(),
   singleHire: z.boolean(),
   status: z.string(),
+  deleted: z.boolean(),
   createdAt: time,
 });
 
+const forOwner = { proposalCount: count, invitationCount: count };
+
+const jobDetail = jobRecord.extend(
+  z
+    .object({
+      ...forOwner,
+      budgetTypeLocked: z.boolean(),
+      // These are for a freelancer.
+      deal: z.object({ type: z.string(), id: uuid, status: z.string() }).nullable(),
+      invitation: z.object({ id: uuid, message: z.string(), amount: money.nullable() }).nullable(),
+      barToProposing: z.string().nullable(),
+    })
+    .partial().shape,
+);
+
+/** What an invitation, a proposal, an offer and a contract all have. */
+export const dealingRecord = z.object({
+  id: uuid,
+  jobId: uuid,
+  clientId: uuid,
+  freelancerId: uuid,
+  job: jobRecord,
+  client: person,
+  freelancer: person,
+  status: z.string(),
+});
+
 export const jobRoutes = [
+  {
+    method: 'GET',
+    url: '/jobs',
+    summary: 'Search the open jobs, newest first. Descriptions are shortened',
+    query: jobFilters.extend(paging()),
+    response: listOf(jobRecord),
+    run: (ctx, { user, query }) => searchJobs(ctx, user, query),
+  },
+  {
+    method: 'GET',
+    url: '/me/jobs',
+    summary: 'List your jobs',
+    role: 'client',
+    query: z.object({ status: oneOf(['open', 'closed', 'filled']), ...paging() }),
+    response: listOf(jobRecord.extend(forOwner)),
+    run: (ctx, { user, query }) => listOwnJobs(ctx, user, query),
+  },
   {
     method: 'POST',
     url: '/jobs',
@@ -26,7 +73,31 @@ export const jobRoutes = [
     role: 'client',
     body: jobForm,
     status: 201,
-    response: jobRecord,
+    response: jobDetail,
     run: (ctx, { user, body }) => postJob(ctx, user, body),
+  },
+  {
+    method: 'GET',
+    url: '/jobs/:id',
+    summary: 'Read a job, with where you stand on it',
+    response: jobDetail,
+    run: (ctx, { user, params }) => readJob(ctx, user, params.id),
+  },
+  {
+    method: 'PATCH',
+    url: '/jobs/:id',
+    summary: 'Edit a job',
+    role: 'client',
+    body: jobForm.partial(),
+    response: jobDetail,
+    run: (ctx, { user, params, body }) => editJob(ctx, user, params.id, body),
+  },
+  {
+    method: 'POST',
+    url: '/jobs/:id/close',
+    summary: 'Close a job, ending its invitations, proposals and offers',
+    role: 'client',
+    response: jobDetail,
+    run: (ctx, { user, params }) => closeJob(ctx, user, params.id),
   },
 ];

@@ -1,0 +1,28 @@
+import { createReadStream } from 'node:fs';
+import { extensionOf, typeOfExtension } from '@freelancer-client-work/rules';
+import { fileTypeFromFile } from 'file-type';
+
+const BYTE_ORDER_MARK = /^(efbbbf|fffe|feff|0000feff)/;
+const OFFICE_KINDS = ['document', 'sheet', 'slides'];
+
+async function isText(path) {
+  let first = true;
+  for await (const chunk of createReadStream(path)) {
+    if (first && BYTE_ORDER_MARK.test(chunk.toString('hex', 0, 4))) return true;
+    if (chunk.includes(0)) return false;
+    first = false;
+  }
+  return true;
+}
+
+/** The allowed type that a file's content shows it to be, or undefined. */
+export async function detectFileType(path, fileName) {
+  const named = typeOfExtension(extensionOf(fileName));
+  // Signatures would read UTF-16 as audio, and text that starts "BM" as a bitmap.
+  if (named?.kind === 'text' && (await isText(path))) return named;
+
+  const found = await fileTypeFromFile(path).catch(() => undefined);
+  // Old Office files, and new ones with a password, all share this one container.
+  if (found?.ext === 'cfb') return OFFICE_KINDS.includes(named?.kind) ? named : undefined;
+  return typeOfExtension(found?.ext);
+}

@@ -1,0 +1,92 @@
+import { DELETED_USER } from '@freelancer-client-work/rules';
+import { transact } from '../../db/transaction.js';
+import { destroyAttachments, destroyUnusedAttachments } from '../attachments/records.js';
+import { closeConversations } from '../chat/closing.js';
+import { partyColumn } from '../dealings.js';
+import { endDealingsOf } from '../endings.js';
+import { jobIndex } from '../jobs/search.js';
+import { lockSelf } from '../people.js';
+import { confirmPassword } from './passwords.js';
+import { changeAccount } from './profile.js';
+import { endSessions } from './sessions.js';
+
+const EMPTIED = {
+  displayName: DELETED_USER,
+  email: null,
+  passwordHash: null,
+  title: '',
+  bio: '',
+  skills: '[]',
+  hourlyRate: null,
+  completedContracts: 0,
+  notify: '{}',
+  pushToken: null,
+};
+
+/** What each side wrote in its dealings. */
+const WRITTEN = {
+  client: { invitations: { message: '' } },
+  freelancer: { invitations: { reason: null }, offers: { reason: null } },
+};
+
+async function eraseDealings(tx, user) {
+  const own = (query) => query.where(partyColumn(user), '=', user.id);
+  await destroyAttachments(tx, own(tx.db.selectFrom('proposals').select('attachmentId')));
+  const erased = {
+    ...WRITTEN[user.role],
+    proposals: { attachmentId: null, ...(user.role === 'freelancer' && { coverLetter: '' }) },
+  };
+  for (const [table, blanks] of Object.entries(erased))
+    await own(tx.db.updateTable(table).set(blanks)).execute();
+}
+
+/** A job that the other side still has a record of keeps its id and title. The rest go. */
+async function eraseJobs(tx, user) {
+  const own = (query) => query.where('jobs.clientId', '=', user.id);
+  await jobIndex.remove(tx, own(tx.db.selectFrom('jobs').select('n')));
+  const unknownTo = (query, table) =>
+    query.where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom(table)
+            .select('jobId')
+            .where(`${table}.clientId`, '=', user.id)
+            .whereRef('jobId', '=', 'jobs.id'),
+        ),
+      ),
+    );
+  await ['invitations', 'proposals', 'offers', 'conversations']
+    .reduce(unknownTo, own(tx.db.deleteFrom('jobs')))
+    .execute();
+  await own(tx.db.updateTable('jobs'))
+    .set({ description: '', skills: '[]', budget: 0, status: 'closed', deletedAt: tx.now })
+    .execute();
+}
+
+export async function deleteAccount(ctx, user, { password }) {
+  await confirmPassword(ctx, user, password);
+  await transact(ctx, async (tx) => {
+    await lockSelf(tx, user);
+    // The name goes first, so that the notices of what ends do not carry it.
+    await changeAccount(tx, user.id, { ...EMPTIED, deletedAt: tx.now });
+    await tx.db.deleteFrom('notifications').where('actorId', '=', user.id).execute();
+    await endDealingsOf(
+      tx,
+      { [partyColumn(user)]: user.id },
+      user,
+      'deleted',
+      'delete your account',
+    );
+    await closeConversations(tx, user);
+    await eraseDealings(tx, user);
+    await eraseJobs(tx, user);
+    await destroyUnusedAttachments(tx, user.id);
+    await tx.db.deleteFrom('notifications').where('userId', '=', user.id).execute();
+    await tx.db
+      .deleteFrom('blocks')
+      .where((eb) => eb.or({ userId: user.id, blockedId: user.id }))
+      .execute();
+    await endSessions(tx, user.id);
+  });
+}

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { hash, verify } from '@node-rs/argon2';
+import { transact } from '../../db/transaction.js';
+import { invalid, unauthorized } from '../errors.js';
+import { lockSelf } from '../people.js';
+import { endSessions } from './sessions.js';
+
+// An unknown email is checked against this, so that it takes as long as a wrong password.
+const DECOY_HASH = await hash(randomUUID());
+
+export { hash as hashPassword };
+
+/** Refuses with `message` unless `password` is the account's. */
+export async function checkPassword(ctx, { email, passwordHash }, password, message) {
+  // Spent first and given back, so that guesses made at once are all counted.
+  await ctx.limits.spend('wrongPasswords', email);
+  if (!(await verify(passwordHash ?? DECOY_HASH, password))) throw invalid({ password: message });
+  await ctx.limits.refund('wrongPasswords', email);
+}
+
+/** Checks the signed-in user's own password, and gives its hash. */
+export async function confirmPassword(ctx, user, password) {
+  const row = await ctx.db
+    .selectFrom('users')
+    .select(['email', 'passwordHash'])
+    .where('id', '=', user.id)
+    .executeTakeFirst();
+  await checkPassword(ctx, row, password, 'That is not your password.');
+  return row.passwordHash;
+}
+
+async function storePassword(tx, userId, passwordHash, except) {
+  await tx.db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+  await endSessions(tx, userId, { except });
+}
+
+export async function changePassword(ctx, user, { password, newPassword }) {
+  const confirmed = await confirmPassword(ctx, user, password);
+  const passwordHash = await hash(newPassword);
+  await transact(ctx, async (tx) => {
+    // Another change won meanwhile, and has ended this session.
+    if ((await lockSelf(tx, user)).passwordHash !== confirmed) throw unauthorized();
+    await storePassword(tx, user.id, passwordHash, user.sessionId);
+  });
+}

@@ -1,0 +1,87 @@
+// A payment is stored first, then put to the processor outside any transaction, then its outcome
+// is stored. Whatever is cut short in between stays pending, and is put again under the same key.
+import { randomUUID } from 'node:crypto';
+import { toAmount } from '@freelancer-client-work/rules';
+import { transact } from '../../db/transaction.js';
+import { announce } from '../dealings.js';
+import { milestoneNotices } from '../notifications/notices.js';
+import { changeMilestone, CONTRACTS, lockContract } from './records.js';
+
+export const findPayment = ({ db }, id) =>
+  db.selectFrom('payments').selectAll().where('id', '=', id).executeTakeFirst();
+
+/** `kind` is `charge`, `payout` or `refund`. */
+export const recordPayment = (tx, kind, contract, { id: milestoneId, amount }, source) =>
+  tx.db
+    .insertInto('payments')
+    .values({
+      id: randomUUID(),
+      contractId: contract.id,
+      milestoneId,
+      kind,
+      amount,
+      currency: tx.db.selectFrom('jobs').select('currency').where('id', '=', contract.jobId),
+      source,
+      createdAt: tx.now,
+    })
+    .returningAll()
+    .executeTakeFirst();
+
+/** Records a payout or refund of a milestone's charge, and tries it once that is committed. */
+export async function passOn(tx, kind, contract, milestone) {
+  const payment = await recordPayment(tx, kind, contract, milestone, milestone.paymentRef);
+  tx.afterCommit((ctx) => settle(ctx, payment));
+}
+
+async function takeEffect(tx, contract, { kind, milestoneId: id, amount, ref }) {
+  if (kind === 'payout') await changeMilestone(tx, id, { status: 'released' });
+  if (kind !== 'charge') return;
+  // The contract can end while its charge is in doubt.
+  if (contract.status !== 'active')
+    return passOn(tx, 'refund', contract, { id, amount, paymentRef: ref });
+  await milestoneNotices.fund(
+    tx,
+    [contract],
+    await changeMilestone(tx, id, { status: 'funded', paymentRef: ref }),
+  );
+}
+
+/** Gives the payment as it then stands, which is still `pending` if the processor did not answer. */
+export async function settle(ctx, payment) {
+  const { id, kind, amount, currency, source } = payment;
+  let outcome;
+  try {
+    outcome = await ctx.processor[kind]({ key: id, amount: toAmount(amount), currency, source });
+  } catch (error) {
+    ctx.log.warn(`Payment ${id} will be tried again: ${error.message}`);
+    return payment;
+  }
+
+  return transact(ctx, async (tx) => {
+    const contract = await lockContract(tx, payment.contractId);
+    const settled = await tx.db
+      .updateTable('payments')
+      .set(
+        outcome.declined
+          ? { status: 'declined', reason: outcome.declined }
+          : { status: 'done', ref: outcome.ref },
+      )
+      .where('id', '=', id)
+      .where('status', '=', 'pending')
+      .returningAll()
+      .executeTakeFirst();
+    if (!settled) return findPayment(tx, id);
+    if (settled.status === 'done') await takeEffect(tx, contract, settled);
+    announce(tx, CONTRACTS, contract);
+    return settled;
+  });
+}
+
+export async function sweepPayments(ctx) {
+  const pending = await ctx.db
+    .selectFrom('payments')
+    .selectAll()
+    .where('status', '=', 'pending')
+    .execute();
+  for (const payment of pending) await settle(ctx, payment);
+}

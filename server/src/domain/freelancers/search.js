@@ -1,0 +1,119 @@
+import { barToInviting, skillKey } from '@freelancer-client-work/rules';
+import { textIndex } from '../../db/textIndex.js';
+import { notFound } from '../errors.js';
+import { findJob } from '../jobs/records.js';
+import { blockedWith } from '../people.js';
+import { standingsOf } from '../standing.js';
+import { page } from '../wire.js';
+import { PROFILE_COLUMNS, presentProfile } from './profiles.js';
+
+const index = textIndex('freelancerSearch');
+const EVERYONE = 'freelancer';
+const FROM_THE_TOP = [1000, 0];
+
+/** Brings the search up to date with an account's row. A deleted account leaves it. */
+export async function indexFreelancer(tx, row) {
+  if (row.role !== 'freelancer') return;
+  await index.remove(tx, [row.n]);
+  await tx.db.deleteFrom('freelancerSkills').where('userN', '=', row.n).execute();
+  if (row.deletedAt) return;
+
+  const skills = JSON.parse(row.skills);
+  const keys = skills.map(skillKey);
+  const text = [row.displayName, row.title, ...skills].join(' ');
+  await index.add(tx, [{ n: row.n, text, tags: [EVERYONE, ...keys.map((key) => `skill:${key}`)] }]);
+  const alerts = Number(JSON.parse(row.notify).new_job === true);
+  if (keys.length > 0) {
+    await tx.db
+      .insertInto('freelancerSkills')
+      .values(keys.map((skill) => ({ skill, userN: row.n, alerts })))
+      .execute();
+  }
+}
+
+/** Those who have some of the `wanted` skills, most first. */
+function overlapping({ db, engine }, { wanted, words, filtered, hidden, cursor, rows }) {
+  const overlap = db.fn.countAll();
+  const ranked = db
+    .selectFrom('freelancerSkills')
+    .select(['userN', overlap.as('overlap')])
+    .where('skill', 'in', wanted)
+    .groupBy('userN')
+    .having((eb) => eb(eb.refTuple(overlap, 'userN'), '<', eb.tuple(...cursor)))
+    .having('userN', 'not in', hidden)
+    .$if(filtered, (query) =>
+      query.having('userN', 'in', index.matching(db, engine, words).select('rowid')),
+    )
+    .orderBy('overlap', 'desc')
+    .orderBy('userN', 'desc')
+    .limit(rows);
+  return db
+    .selectFrom(ranked.as('ranked'))
+    .innerJoin('users', 'users.n', 'ranked.userN')
+    .select([...PROFILE_COLUMNS, 'overlap'])
+    .orderBy('overlap', 'desc')
+    .orderBy('userN', 'desc')
+    .execute();
+}
+
+/** Everyone else, newest first. */
+function others({ db, engine }, { wanted, words, hidden, cursor: [overlap, n], rows }) {
+  const shared = db
+    .selectFrom('freelancerSkills')
+    .select('userN')
+    .whereRef('userN', '=', 'freelancerSearch.rowid')
+    .where('skill', 'in', wanted);
+  return index
+    .matching(db, engine, words)
+    .innerJoin('users', 'users.n', 'freelancerSearch.rowid')
+    .select(PROFILE_COLUMNS)
+    .where('users.n', 'not in', hidden)
+    .$if(wanted.length > 0, (query) => query.where((eb) => eb.not(eb.exists(shared))))
+    .$if(overlap === 0, (query) => query.where('freelancerSearch.rowid', '<', n))
+    .orderBy('freelancerSearch.rowid', 'desc')
+    .limit(rows)
+    .execute();
+}
+
+export async function searchFreelancers(
+  ctx,
+  user,
+  { q, skill, jobId, cursor = FROM_THE_TOP, limit },
+) {
+  const job = jobId && (await findJob(ctx, jobId));
+  if (job && job.clientId !== user.id) throw notFound('job');
+  const words = index.query(ctx, q, skill ? [`skill:${skillKey(skill)}`] : q ? [] : [EVERYONE]);
+  if (!words) return { items: [], nextCursor: null };
+
+  const search = {
+    wanted: job ? JSON.parse(job.skills).map(skillKey) : [],
+    words,
+    filtered: Boolean(q || skill),
+    hidden: ctx.db.selectFrom('users').select('n').where('id', 'in', blockedWith(ctx.db, user.id)),
+    cursor,
+    rows: limit + 1,
+  };
+  const rows = job && cursor[0] > 0 ? await overlapping(ctx, search) : [];
+  if (rows.length <= limit)
+    rows.push(...(await others(ctx, { ...search, rows: limit + 1 - rows.length })));
+
+  const list = page(
+    rows,
+    limit,
+    (row) => presentProfile(ctx, row),
+    (row) => [row.overlap ?? 0, row.n],
+  );
+  if (!job) return list;
+  const standings = await standingsOf(
+    ctx,
+    list.items.map(({ id }) => ({ jobId, freelancerId: id })),
+  );
+  const items = standings.map((standing, i) => ({
+    ...list.items[i],
+    invited: standing.invited,
+    applied: standing.applied,
+    hired: standing.hired,
+    barToInviting: barToInviting({ ...standing, job }, ctx.clock.now()),
+  }));
+  return { ...list, items };
+}

@@ -1,0 +1,66 @@
+import { barToProposing } from '@freelancer-client-work/rules';
+import { notFound } from '../errors.js';
+import { dealOf, standingOf } from '../standing.js';
+import { page, wireAmount } from '../wire.js';
+import { presentJob, selectJobs } from './records.js';
+
+const countIn = (eb, table) =>
+  eb
+    .selectFrom(table)
+    .select(eb.fn.countAll().as('count'))
+    .whereRef(`${table}.jobId`, '=', 'jobs.id');
+
+const selectCounted = (db) =>
+  selectJobs(db).select((eb) => [
+    countIn(eb, 'proposals').where('proposals.status', '!=', 'withdrawn').as('proposalCount'),
+    countIn(eb, 'invitations').as('invitationCount'),
+  ]);
+
+const presentCounted = (row) => ({
+  ...presentJob(row),
+  proposalCount: row.proposalCount,
+  invitationCount: row.invitationCount,
+});
+
+export async function listOwnJobs({ db }, user, { status, cursor, limit }) {
+  const rows = await selectCounted(db)
+    .where('jobs.clientId', '=', user.id)
+    .$if(status, (query) => query.where('jobs.status', '=', status))
+    .$if(cursor, (query) => query.where('jobs.n', '<', cursor[0]))
+    .orderBy('jobs.n', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return page(rows, limit, presentCounted);
+}
+
+/** A bid or an offer is a rate or a total, and would be misread if the budget type changed. */
+export async function isBudgetTypeLocked({ db }, jobId) {
+  const on = (table) => db.selectFrom(table).select('id').where('jobId', '=', jobId);
+  return Boolean(await on('proposals').unionAll(on('offers')).limit(1).executeTakeFirst());
+}
+
+async function freelancersView(ctx, user, job) {
+  const standing = await standingOf(ctx, job.id, user.id);
+  const invitation =
+    standing.invited &&
+    (await ctx.db
+      .selectFrom('invitations')
+      .select(['id', 'message', 'amount'])
+      .where('id', '=', standing.invitation.id)
+      .executeTakeFirst());
+  return {
+    deal: dealOf(standing, user.role, ctx.clock.now()),
+    invitation: invitation ? { ...invitation, amount: wireAmount(invitation.amount) } : null,
+    barToProposing: barToProposing({ ...standing, job }),
+  };
+}
+
+/** The job, with where the caller stands on it. */
+export async function readJob(ctx, user, id) {
+  const row = await selectCounted(ctx.db).where('jobs.id', '=', id).executeTakeFirst();
+  if (!row || row.deletedAt) throw notFound('job');
+  if (user.role === 'freelancer')
+    return { ...presentJob(row), ...(await freelancersView(ctx, user, row)) };
+  if (row.clientId !== user.id) return presentJob(row);
+  return { ...presentCounted(row), budgetTypeLocked: await isBudgetTypeLocked(ctx, id) };
+}
