@@ -43,6 +43,14 @@ const engine = {
     if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
   },
   isDeadlock: (error) => error.code === DEADLOCK,
+  isConstraint: (error) => /^23/.test(error.code),
+  /** A JSON list of records as a table, so that one prepared statement serves any number of them. */
+  rowsOf(json, types) {
+    const columns = Object.entries(types).map(
+      ([name, type]) => sql`${sql.id(name)} ${sql.raw(type)}`,
+    );
+    return sql`(select * from json_to_recordset(${json}) as record(${sql.join(columns)}))`;
+  },
 
   async createTextIndex(db, name) {
     await db.schema

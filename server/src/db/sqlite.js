@@ -73,6 +73,13 @@ const engine = {
     table.addColumn('n', 'integer', (column) => column.primaryKey().autoIncrement()),
   keepPrepared() {},
   isDeadlock: () => false,
+  isConstraint: (error) => /^SQLITE_CONSTRAINT/.test(error.code),
+  rowsOf(json, types) {
+    const columns = Object.keys(types).map(
+      (name) => sql`value ->> ${sql.lit(name)} ${sql.id(name)}`,
+    );
+    return sql`(select ${sql.join(columns)} from jsonb_each(${json}))`;
+  },
 
   createTextIndex: (db, name) =>
     sql`create virtual table ${sql.table(name)} using fts5(

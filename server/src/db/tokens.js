@@ -53,5 +53,16 @@ export function queryTerms(text) {
   });
 }
 
+/** Gives a test of whether a text matches a typed search, for texts too few to need an index. */
+export function textMatcher(search) {
+  const terms = queryTerms(search);
+  const has = (tokens, { token, whole }) =>
+    tokens.some((held) => (whole ? held === token : held.startsWith(token)));
+  return (text) => {
+    const tokens = documentTokens(text);
+    return terms.length > 0 && terms.every((term) => has(tokens, term));
+  };
+}
+
 /** A token that stands for an exact value, such as a skill or an owner, to filter by. */
 export const tag = (value) => RESERVED + hash('sha1', value).slice(0, 20);

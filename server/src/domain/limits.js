@@ -7,6 +7,10 @@ const RATES = {
   wrongPasswords: { points: 10, duration: 60, what: 'wrong passwords' },
   uploads: { points: 300, duration: 600, what: 'uploads' },
   invitations: { points: 200, duration: 3600, what: 'invitations' },
+  messages: { points: 300, duration: 60, what: 'messages' },
+  chatSignals: { points: 1200, duration: 60, what: 'requests' },
+  newConversations: { points: 600, duration: 3600, what: 'conversations opened' },
+  reports: { points: 100, duration: 3600, what: 'reports' },
 };
 
 export function createLimits({ rateLimits }) {

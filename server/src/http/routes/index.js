@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts.js';
 import { attachmentRoutes } from './attachments.js';
 import { authRoutes } from './auth.js';
+import { chatRoutes } from './chat.js';
 import { contractRoutes } from './contracts.js';
 import { freelancerRoutes } from './freelancers.js';
 import { healthRoutes } from './health.js';
@@ -34,4 +35,5 @@ export const ROUTES = {
   Contracts: contractRoutes,
   Files: attachmentRoutes,
   Notifications: notificationRoutes,
+  Chat: chatRoutes,
 };
