@@ -23,6 +23,8 @@ function describe(error) {
   return { code: 'unreachable', message: "Can't reach the server. Check your connection." };
 }
 
+export const toApiError = (error) => new ApiError(describe(error));
+
 /** Calls resolve to the response's body. `signal` cancels those that bring none of their own. */
 export function createClient({ baseUrl, getToken, onUnauthorized, signal }) {
   const http = axios.create({
@@ -41,7 +43,7 @@ export function createClient({ baseUrl, getToken, onUnauthorized, signal }) {
   http.interceptors.response.use(
     (response) => response.data,
     (error) => {
-      const failure = new ApiError(describe(error));
+      const failure = toApiError(error);
       if (failure.status === 401 && !signal?.aborted) onUnauthorized?.();
       throw failure;
     },

@@ -1,4 +1,5 @@
 import { accountApi } from './account.js';
+import { attachmentsApi } from './attachments.js';
 import { blocksApi } from './blocks.js';
 import { createClient } from './client.js';
 import { conversationsApi } from './conversations.js';
@@ -10,6 +11,7 @@ export function createApi(options) {
   const http = createClient(options);
   return {
     account: accountApi(http),
+    attachments: attachmentsApi(http),
     blocks: blocksApi(http),
     conversations: conversationsApi(http),
     jobs: jobsApi(http),

@@ -1,0 +1,30 @@
+import { Directory, File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+const share = (uri, { fileName, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: fileName });
+
+async function preview(uri, file) {
+  const copy = new File(uri);
+  const { fileName: title, mimeType } = file;
+  // With no app that shows this type, the share sheet can still take it somewhere.
+  if (await copy.canPreview({ mimeType })) await copy.preview({ title, mimeType });
+  else await share(uri, file);
+}
+
+async function save(uri, { mimeType }) {
+  const folder = await Directory.pickDirectoryAsync().catch((error) => {
+    if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
+  });
+  if (!folder) return undefined;
+  const copy = new File(uri);
+  // The system numbers the name if it is taken.
+  await folder.createFile(copy.name, mimeType).write(await copy.bytes());
+  return 'File saved';
+}
+
+/**
+ * The ways in which a downloaded file can leave the app. Each takes its address and its record,
+ * and may give a confirmation to show. On iOS, saving is part of the share sheet.
+ */
+export const handOff = Platform.OS === 'ios' ? { preview, share } : { preview, save, share };
