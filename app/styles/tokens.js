@@ -21,6 +21,8 @@ export const colors = {
   dangerDeep: '#B91C1C',
   dangerTint: '#FEE2E2',
   scrim: 'rgba(15, 23, 42, 0.5)',
+  shade: 'rgba(15, 23, 42, 0.82)',
+  night: '#0A0F1C',
   // These are for use on navy only.
   onBrand: '#FFFFFF',
   onBrandMuted: '#C9D5EA',
@@ -39,6 +41,16 @@ export const tones = {
   pending: { color: colors.pending, tint: colors.pendingTint },
   danger: { color: colors.dangerDeep, tint: colors.dangerTint },
   neutral: { color: colors.secondary, tint: colors.sunken },
+};
+
+export const fileTones = {
+  image: tones.info,
+  pdf: tones.danger,
+  document: tones.info,
+  sheet: tones.success,
+  slides: tones.pending,
+  text: { color: colors.secondary, tint: colors.border },
+  zip: { color: '#6D28D9', tint: '#EDE9FE' },
 };
 
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };

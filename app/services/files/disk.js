@@ -62,13 +62,17 @@ export function openDisk({ userId, baseUrl, getToken, onUnauthorized }) {
       // Android writes as it goes, and half a file must never pass for the whole.
       const partial = new File(folderOf(copy), '.partial');
       try {
-        await File.downloadFileAsync(baseUrl + attachmentPath(copy.file.id, copy.thumbnail), partial, {
-          headers: { Authorization: `Bearer ${getToken()}`, 'Cache-Control': 'no-store' },
-          idempotent: true,
-          signal,
-          onProgress: ({ bytesWritten, totalBytes }) =>
-            onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0),
-        });
+        await File.downloadFileAsync(
+          baseUrl + attachmentPath(copy.file.id, copy.thumbnail),
+          partial,
+          {
+            headers: { Authorization: `Bearer ${getToken()}`, 'Cache-Control': 'no-store' },
+            idempotent: true,
+            signal,
+            onProgress: ({ bytesWritten, totalBytes }) =>
+              onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0),
+          },
+        );
       } catch (error) {
         // Both platforms give the status only inside their message.
         const status = Number(error.message.match(/has status:? (\d+)/)?.[1]) || undefined;

@@ -3,15 +3,15 @@ import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 /**
- * A picked file is `{ uri, fileName, sizeBytes, dispose }`. Both pickers hand over a temporary
+ * A picked file is `{ uri, fileName, mimeType, sizeBytes, dispose }`. Both pickers hand over a temporary
  * copy, and may give no name, or the size of something else.
  */
-function picked(uri, givenName, nameless) {
+function picked({ uri, mimeType }, name) {
   const copy = new File(uri);
-  const name = givenName || nameless;
   return {
     uri,
     fileName: /\.\w+$/.test(name) ? name : name + copy.extension,
+    mimeType,
     sizeBytes: copy.size,
     dispose: () => copy.exists && copy.delete(),
   };
@@ -29,12 +29,12 @@ export async function pickImages(limit) {
     // Anything less would compress a screenshot again. The server converts HEIC.
     quality: 1,
   });
-  return (assets ?? []).map(({ uri, fileName }) => picked(uri, fileName, 'Photo'));
+  return (assets ?? []).map((asset) => picked(asset, asset.fileName || 'Photo'));
 }
 
 export async function pickDocuments(limit) {
   const { assets } = await DocumentPicker.getDocumentAsync({ multiple: limit > 1 });
-  return (assets ?? []).map(({ uri, name }) => picked(uri, name, 'File'));
+  return (assets ?? []).map((asset) => picked(asset, asset.name || 'File'));
 }
 
 /** A phone has no pasting or dropping of files. */

@@ -4,6 +4,7 @@ const picked = (blob, uri = URL.createObjectURL(blob)) => ({
   uri,
   blob,
   fileName: blob.name,
+  mimeType: blob.type,
   sizeBytes: blob.size,
   dispose: () => URL.revokeObjectURL(uri),
 });
