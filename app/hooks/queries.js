@@ -33,7 +33,7 @@ export function useList(resource, fetchPage, params = {}, { name, passing, ...op
   });
 }
 
-function newestRow(queryClient, resource, id) {
+export function newestRow(queryClient, resource, id) {
   return queryClient
     .getQueryCache()
     .findAll({ queryKey: [resource, 'list'] })

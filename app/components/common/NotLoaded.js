@@ -2,7 +2,7 @@ import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
 /** What shows in place of a query's data: it is on its way, out of reach, gone or refused. */
-export function NotLoaded({ query }) {
+export function NotLoaded({ query, cards }) {
   if (query.error?.status === 404) {
     return (
       <EmptyState icon="help-circle-outline" title="No longer here" text={query.error.message} />
@@ -28,5 +28,5 @@ export function NotLoaded({ query }) {
       />
     );
   }
-  return <Skeleton />;
+  return <Skeleton cards={cards} />;
 }

@@ -1,5 +1,25 @@
-import { EmptyState } from '../../components/common/EmptyState';
+import { useMe } from '../../hooks/account';
+import { usePostJob } from '../../hooks/jobs';
+import { JobEditor } from './JobEditor';
+
+const BLANK = {
+  title: '',
+  description: '',
+  skills: [],
+  budgetType: 'fixed',
+  budget: '',
+  singleHire: true,
+};
 
 export function PostJobScreen() {
-  return <EmptyState icon="construct-outline" title="Not built yet" />;
+  const currency = useMe().data?.currency;
+  const { send } = usePostJob();
+  return (
+    <JobEditor
+      job={{ ...BLANK, currency }}
+      action="Post job"
+      done="Your job is open."
+      onSave={send}
+    />
+  );
 }

@@ -1,5 +1,17 @@
-import { EmptyState } from '../../components/common/EmptyState';
+import { QueryScreen } from '../../components/common/QueryScreen';
+import { useSession } from '../../context/session';
+import { useJobOrRow } from '../../hooks/jobs';
+import { OwnJob } from './OwnJob';
+import { PostedJob } from './PostedJob';
 
-export function JobDetailScreen() {
-  return <EmptyState icon="construct-outline" title="Not built yet" />;
+export function JobDetailScreen({ route }) {
+  const { userId } = useSession();
+  const query = useJobOrRow(route.params.id);
+  return (
+    <QueryScreen query={query}>
+      {(job) =>
+        job.clientId === userId ? <OwnJob job={job} /> : <PostedJob job={job} query={query} />
+      }
+    </QueryScreen>
+  );
 }

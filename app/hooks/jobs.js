@@ -1,0 +1,32 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useSession } from '../context/session';
+import { newestRow, useAction, useList, useRecord } from './queries';
+
+/** Nothing announces other people's new jobs, so the feed is fetched whenever it comes into view. */
+export function useJobFeed(filters) {
+  const { api } = useSession();
+  const passing = Object.keys(filters).length > 0;
+  return useList('jobFeed', api.jobs.search, filters, { passing, staleTime: 0 });
+}
+
+export const useMyJobs = (params) => useList('job', useSession().api.jobs.mine, params);
+
+export const useJob = (id) => useRecord('job', useSession().api.jobs.get, id);
+
+/** The job, or until it arrives its row from a list, which is marked `partial`. */
+export function useJobOrRow(id) {
+  const query = useJob(id);
+  const queryClient = useQueryClient();
+  const row =
+    !query.data && (newestRow(queryClient, 'job', id) ?? newestRow(queryClient, 'jobFeed', id));
+  return row ? { ...query, data: { ...row, partial: true } } : query;
+}
+
+export const usePostJob = () => useAction('job', useSession().api.jobs.post);
+
+export function useEditJob(id) {
+  const { api } = useSession();
+  return useAction('job', (changes) => api.jobs.edit(id, changes));
+}
+
+export const useCloseJob = () => useAction('job', useSession().api.jobs.close);

@@ -1,0 +1,67 @@
+import { matchingSkills } from '@freelancer-client-work/rules';
+import { useNavigation } from '@react-navigation/native';
+import { Banner } from '../../components/common/Banner';
+import { BottomBar } from '../../components/common/BottomBar';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { NotLoaded } from '../../components/common/NotLoaded';
+import { PersonRow } from '../../components/common/PersonRow';
+import { Screen } from '../../components/common/Screen';
+import { JobDescription } from '../../components/jobs/JobDescription';
+import { JobHero } from '../../components/jobs/JobHero';
+import { JobSkills } from '../../components/jobs/JobSkills';
+import { ROUTES } from '../../constants/routes';
+import { useSession } from '../../context/session';
+import { useMe } from '../../hooks/account';
+import { formatDate } from '../../utils/dates';
+
+function Actions({ job: { id, deal, barToProposing, partial } }) {
+  const navigation = useNavigation();
+  return (
+    <BottomBar note={barToProposing}>
+      {deal && (
+        <Button
+          kind="secondary"
+          title={`View your ${deal.type}`}
+          onPress={() => navigation.navigate(ROUTES[deal.type], { id: deal.id })}
+        />
+      )}
+      <Button
+        title="Submit proposal"
+        icon="paper-plane-outline"
+        disabled={partial || Boolean(barToProposing)}
+        onPress={() => navigation.navigate(ROUTES.proposalForm, { jobId: id })}
+      />
+    </BottomBar>
+  );
+}
+
+/** Someone else's job. A feed's row has only the start of the description, so that waits for `query`. */
+export function PostedJob({ job, query }) {
+  const { role } = useSession();
+  const { data: me } = useMe();
+  const freelancer = role === 'freelancer';
+  return (
+    <Screen footer={freelancer && <Actions job={job} />}>
+      {job.invitation && (
+        <Banner
+          icon="mail-open-outline"
+          title="You are invited"
+          text="Sending a proposal accepts the invitation."
+        />
+      )}
+      <JobHero job={job} />
+      {job.partial ? <NotLoaded query={query} cards={1} /> : <JobDescription job={job} />}
+      <JobSkills
+        job={job}
+        matching={freelancer && me ? matchingSkills(job.skills, me.skills) : undefined}
+      />
+      <Card title="Client">
+        <PersonRow
+          name={job.client.displayName}
+          detail={`Posted on ${formatDate(job.createdAt)}`}
+        />
+      </Card>
+    </Screen>
+  );
+}

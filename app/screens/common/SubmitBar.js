@@ -1,0 +1,13 @@
+import { BottomBar } from '../../components/common/BottomBar';
+import { Button } from '../../components/common/Button';
+import { useOnline } from '../../hooks/useOnline';
+
+/** A bar with one button that needs a connection. Offline, it is disabled and says why. */
+export function SubmitBar(button) {
+  const online = useOnline();
+  return (
+    <BottomBar note={!online && 'You need a connection for this.'}>
+      <Button {...button} disabled={!online || button.disabled} />
+    </BottomBar>
+  );
+}
