@@ -12,17 +12,14 @@ const ICONS = {
   zip: 'archive',
 };
 
-// The server may add a charset to a text file's type.
-const typeOf = ({ mimeType }) => typeOfMime(mimeType.split(';')[0]);
-
 export function lookOf(file) {
-  const { kind } = typeOf(file);
+  const { kind } = typeOfMime(file.mimeType);
   return { icon: ICONS[kind], ...fileTones[kind] };
 }
 
 /** "PDF · 24 KB". */
 export const describeFile = (file) =>
-  `${typeOf(file).extension.toUpperCase()} · ${formatSize(file.sizeBytes)}`;
+  `${typeOfMime(file.mimeType).extension.toUpperCase()} · ${formatSize(file.sizeBytes)}`;
 
 export const percentOf = ({ progress }) => Math.floor(progress * 100);
 

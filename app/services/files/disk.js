@@ -35,7 +35,7 @@ export function openDisk({ userId, baseUrl, getToken, onUnauthorized }) {
   const folderOf = ({ key, file }) =>
     new Directory(file?.local ? ownFolder(userId) : cacheFolder(userId), key);
   const fileOf = (copy) =>
-    new File(folderOf(copy), copy.thumbnail ? 'thumbnail' : nameOnDisk(copy.file.fileName));
+    new File(folderOf(copy), copy.thumbnail ? 'thumbnail.webp' : nameOnDisk(copy.file.fileName));
   const prepare = (copy) => folderOf(copy).create({ intermediates: true, idempotent: true });
 
   async function find(copy) {

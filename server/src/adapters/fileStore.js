@@ -32,9 +32,12 @@ export function createFileStore({ dataDir }) {
     /** A new file's name is only safe on disk once its folders are. */
     secure: (storagePath) => Promise.all([dirname(locate(storagePath).file), root].map(syncFolder)),
 
+    /** Gives undefined if it has been removed. */
     async read(storagePath, part) {
-      const handle = await open(locate(storagePath)[part]);
-      return { sizeBytes: (await handle.stat()).size, stream: handle.createReadStream() };
+      const handle = await open(locate(storagePath)[part]).catch((error) => {
+        if (error.code !== 'ENOENT') throw error;
+      });
+      return handle && { sizeBytes: (await handle.stat()).size, stream: handle.createReadStream() };
     },
 
     remove: (storagePath) =>

@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import { text } from 'node:stream/consumers';
 import { extensionOf, typeOfExtension } from '@freelancer-client-work/rules';
 import { fileTypeFromFile } from 'file-type';
 
@@ -15,11 +16,17 @@ async function isText(path) {
   return true;
 }
 
+// A zipped project can pass for a Java or Android package. A PDF's header may follow blank lines.
+const SIGNATURES = { zip: /^PK\p{Cc}{2}/u, pdf: /^\s*%PDF-/ };
+
+const startOf = (path) => text(createReadStream(path, { end: 1023 }));
+
 /** The allowed type that a file's content shows it to be, or undefined. */
 export async function detectFileType(path, fileName) {
   const named = typeOfExtension(extensionOf(fileName));
   // Signatures would read UTF-16 as audio, and text that starts "BM" as a bitmap.
   if (named?.kind === 'text' && (await isText(path))) return named;
+  if (SIGNATURES[named?.kind]?.test(await startOf(path))) return named;
 
   const found = await fileTypeFromFile(path).catch(() => undefined);
   // Old Office files, and new ones with a password, all share this one container.

@@ -53,7 +53,9 @@ export async function openAttachment(ctx, user, id, part) {
   const row = await findAttachment(ctx, id);
   if (row?.ownerId !== user.id && row?.readerId !== user.id) throw notFound('file');
   if (part === 'thumbnail' && row.width === null) throw notFound('thumbnail');
-  return { ...row, ...(await ctx.fileStore.read(row.storagePath, part)) };
+  const stored = await ctx.fileStore.read(row.storagePath, part);
+  if (!stored) throw notFound('file');
+  return { ...row, ...stored };
 }
 
 export async function removeFromDisk(ctx, storagePath) {
