@@ -49,7 +49,7 @@ export async function photo(orientation = 1, format = 'jpeg') {
     .toBuffer();
 }
 
-/** `photo(6)` encoded by libheif, since sharp cannot. As on an iPhone, both box and EXIF turn it. */
+/** `photo(6)` from `heif-enc`, with an `irot` box added: as on an iPhone, box and EXIF both turn it. */
 export const HEIC = readFileSync(new URL('turned.heic', import.meta.url));
 
 /** The same bytes for the same `length`, and they do not compress. */
