@@ -32,11 +32,12 @@ const PLAIN = /^(\d*)(?:[.,](\d{0,2}))?$/;
 // Units grouped by one separator, then perhaps decimals after a different one.
 const GROUPED = /^([1-9]\d{0,2}([., '])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d{0,2}))?$/;
 
-/** Arabic and Persian keypads type their own digits and decimal sign. */
+/** Arabic and Persian keypads type their own digits and separators. */
 const toLatinDigits = (text) =>
   text
     .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => digit.charCodeAt(0) % 16)
-    .replace(/\u066B/g, '.');
+    .replace(/\u066B/g, '.')
+    .replace(/\u066C/g, ' ');
 
 /** Reads an amount as people type it. Gives `{ amount }` in the wire form, or `{ problem }`. */
 export function parseAmount(typed) {

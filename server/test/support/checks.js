@@ -23,3 +23,14 @@ export async function refused(call, status, message) {
   if (message) assert.match(answer.body.message, message);
   return answer.body;
 }
+
+/** The items of every page of the list at `path`, which has a query string. */
+export async function allPages(person, path) {
+  let list = await person.get(path);
+  const items = [...list.items];
+  while (list.nextCursor) {
+    list = await person.get(`${path}&cursor=${list.nextCursor}`);
+    items.push(...list.items);
+  }
+  return items;
+}
