@@ -3,8 +3,12 @@ import { attachmentsApi } from './attachments.js';
 import { blocksApi } from './blocks.js';
 import { createClient } from './client.js';
 import { conversationsApi } from './conversations.js';
+import { freelancersApi } from './freelancers.js';
+import { invitationsApi } from './invitations.js';
 import { jobsApi } from './jobs.js';
 import { messagesApi } from './messages.js';
+import { notificationsApi } from './notifications.js';
+import { proposalsApi } from './proposals.js';
 
 /** `options` are `baseUrl`, and for a session `getToken`, `onUnauthorized` and `signal`. */
 export function createApi(options) {
@@ -14,7 +18,11 @@ export function createApi(options) {
     attachments: attachmentsApi(http),
     blocks: blocksApi(http),
     conversations: conversationsApi(http),
+    freelancers: freelancersApi(http),
+    invitations: invitationsApi(http),
     jobs: jobsApi(http),
     messages: messagesApi(http),
+    notifications: notificationsApi(http),
+    proposals: proposalsApi(http),
   };
 }

@@ -11,7 +11,8 @@ export function useJobFeed(filters) {
 
 export const useMyJobs = (params) => useList('job', useSession().api.jobs.mine, params);
 
-export const useJob = (id) => useRecord('job', useSession().api.jobs.get, id);
+export const useJob = (id) =>
+  useRecord('job', useSession().api.jobs.get, id, { enabled: Boolean(id) });
 
 /** The job, or until it arrives its row from a list, which is marked `partial`. */
 export function useJobOrRow(id) {

@@ -1,13 +1,16 @@
 import { Header } from '../components/common/Header';
 import { IconButton } from '../components/common/IconButton';
 import { ROUTES } from '../constants/routes';
+import { useInbox } from '../hooks/notifications';
 import { useOnline } from '../hooks/useOnline';
 
 function Bell({ navigation }) {
+  const count = useInbox()?.unreadCount;
   return (
     <IconButton
       icon="notifications-outline"
-      label="Notifications"
+      label={count ? `Notifications, ${count} unread` : 'Notifications'}
+      count={count}
       onPress={() => navigation.navigate(ROUTES.notifications)}
     />
   );

@@ -1,8 +1,14 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { ROUTES } from '../constants/routes';
 import { useSession } from '../context/session';
 import { colors } from '../styles/tokens';
+import { Alerts } from './Alerts';
 import { withHeader } from './AppHeader';
 import { guardScreen } from './guardScreen';
 import { linkingFor } from './linking';
@@ -23,8 +29,15 @@ const toScreen = ({ name, component, title }) => (
 
 export function RootNavigator() {
   const role = useSession()?.role;
+  const navigation = useNavigationContainerRef();
+  const [ready, setReady] = useState(false);
   return (
-    <NavigationContainer theme={THEME} linking={linkingFor(role)}>
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      linking={linkingFor(role)}
+      onReady={() => setReady(true)}
+    >
       {role ? (
         <Stack.Navigator screenOptions={withHeader} screenLayout={guardScreen}>
           <Stack.Screen name={ROUTES.tabs} component={Tabs} options={NO_HEADER} />
@@ -33,6 +46,7 @@ export function RootNavigator() {
       ) : (
         <Stack.Navigator screenOptions={NO_HEADER}>{SIGN_IN_SCREENS.map(toScreen)}</Stack.Navigator>
       )}
+      {role && ready && <Alerts navigation={navigation} />}
     </NavigationContainer>
   );
 }

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ROUTES } from '../constants/routes';
 import { useSession } from '../context/session';
+import { usePendingCount } from '../hooks/invitations';
 import { withHeader } from './AppHeader';
 import { guardScreen } from './guardScreen';
 import { TABS } from './screens';
@@ -8,7 +10,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator();
 
 function CountedTabBar(props) {
-  const counts = {};
+  const counts = { [ROUTES.jobs]: usePendingCount() };
   return <TabBar {...props} counts={counts} />;
 }
 

@@ -23,10 +23,6 @@ export function followChanges({ socket, queryClient }) {
     }, GATHER);
   });
 
-  socket.on(EVENTS.notificationNew, () =>
-    queryClient.invalidateQueries({ queryKey: ['notification'] }),
-  );
-
   // Nothing was heard while the socket was down.
   for (const event of ['connect', EVENTS.resync])
     socket.on(event, () => queryClient.invalidateQueries());

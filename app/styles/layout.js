@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { space } from './tokens';
+import { colors, space } from './tokens';
 
 /** The arrangements that nearly every component needs. */
 export const layout = StyleSheet.create({
@@ -10,5 +10,6 @@ export const layout = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   tight: { gap: space.xs },
   stack: { gap: space.md },
+  divided: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
   centred: { alignItems: 'center', justifyContent: 'center' },
 });

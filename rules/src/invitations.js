@@ -62,6 +62,21 @@ export function barToInviting({ job, invitation, applied, hired }, now) {
   return null;
 }
 
+export const openingMessage = ({ displayName }) =>
+  `Hi ${displayName}, your profile looks like a good fit for this job. Would you like to send a proposal?`;
+
+/** The new invitation that agrees to the terms of a rejection. */
+export function takingUpTerms({ job, freelancerId, amount, counterAmount, availableFrom }) {
+  const agreement = counterAmount
+    ? `${formatPrice(counterAmount, job)} works for me`
+    : `Starting on ${formatDay(availableFrom)} works for me`;
+  return {
+    freelancerId,
+    message: `${agreement}. Would you like to send a proposal?`,
+    amount: counterAmount ?? amount,
+  };
+}
+
 export const invitationForm = z.object({
   freelancerId: id,
   message: text('The message', INVITATION_MESSAGE).default(''),
@@ -84,3 +99,13 @@ export const rejectionForm = z
     path: ['availableFrom'],
     error: `A date goes only with “${REJECT_REASONS.time}”.`,
   });
+
+/** The same, but for a form: terms typed under one reason are dropped when another is chosen. */
+export const rejectionDraft = z.preprocess(
+  (draft) => ({
+    ...draft,
+    counterAmount: draft.reasonCode === 'budget' ? draft.counterAmount : null,
+    availableFrom: draft.reasonCode === 'time' ? draft.availableFrom : null,
+  }),
+  rejectionForm,
+);

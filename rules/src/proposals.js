@@ -33,6 +33,10 @@ export function barToProposing({ job, proposal, invited, hired }) {
   return null;
 }
 
+/** The price that the client offered, else the freelancer's own hourly rate, else the budget. */
+export const suggestedBid = ({ invitation, budgetType, budget }, freelancer) =>
+  invitation?.amount ?? ((budgetType === 'hourly' && freelancer?.hourlyRate) || budget);
+
 export const proposalForm = z.object({
   coverLetter: text('The cover letter', COVER_LETTER),
   bidAmount: amount('The bid'),

@@ -1,4 +1,4 @@
-import { formatMoney, needsProfile, plural } from '@freelancer-client-work/rules';
+import { needsProfile, plural } from '@freelancer-client-work/rules';
 import { Badge } from '../../components/common/Badge';
 import { Card } from '../../components/common/Card';
 import { Hero } from '../../components/common/Hero';
@@ -8,6 +8,7 @@ import { Screen } from '../../components/common/Screen';
 import { SkillChips } from '../../components/common/SkillChips';
 import { Text } from '../../components/common/Text';
 import { useConfirm } from '../../components/common/useConfirm';
+import { ProfileHero } from '../../components/profile/ProfileHero';
 import { ProfilePrompt } from '../../components/profile/ProfilePrompt';
 import { ROUTES } from '../../constants/routes';
 import { useAuth, useSession } from '../../context/session';
@@ -15,32 +16,18 @@ import { useMe } from '../../hooks/account';
 import { formatMonth } from '../../utils/dates';
 
 function Summary({ me, onEdit }) {
-  const joined = { label: 'Joined', value: formatMonth(me.createdAt) };
   if (me.role === 'client') {
     return (
       <Hero
         badges={<Badge label="Client" />}
         title={me.displayName}
-        subtitle={`Member since ${joined.value}`}
+        subtitle={`Member since ${formatMonth(me.createdAt)}`}
       />
     );
   }
-  const facts = [
-    {
-      label: 'Hourly rate',
-      value: me.hourlyRate ? formatMoney(me.hourlyRate, me.currency) : 'Not set',
-    },
-    { label: 'Completed', value: plural(me.completedContracts, 'contract') },
-    joined,
-  ];
   return (
     <>
-      <Hero
-        badges={<Badge label="Freelancer" />}
-        title={me.displayName}
-        subtitle={me.title}
-        facts={facts}
-      />
+      <ProfileHero profile={me} />
       {needsProfile(me) ? (
         <ProfilePrompt onPress={onEdit} />
       ) : (

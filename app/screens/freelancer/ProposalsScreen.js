@@ -1,5 +1,27 @@
-import { EmptyState } from '../../components/common/EmptyState';
+import { QueryList } from '../../components/common/QueryList';
+import { SentProposalCard } from '../../components/proposals/ProposalCard';
+import { ROUTES } from '../../constants/routes';
+import { useProposals } from '../../hooks/proposals';
+import { useNow } from '../../utils/useNow';
 
-export function ProposalsScreen() {
-  return <EmptyState icon="construct-outline" title="Not built yet" />;
+export function ProposalsScreen({ navigation }) {
+  const now = useNow();
+  return (
+    <QueryList
+      query={useProposals()}
+      empty={{
+        icon: 'document-text-outline',
+        title: 'No proposals yet',
+        text: 'Apply to a job, and follow its answer here.',
+        action: { title: 'Find jobs', onPress: () => navigation.navigate(ROUTES.jobs) },
+      }}
+      renderItem={(proposal) => (
+        <SentProposalCard
+          proposal={proposal}
+          now={now}
+          onPress={() => navigation.navigate(ROUTES.proposal, { id: proposal.id })}
+        />
+      )}
+    />
+  );
 }

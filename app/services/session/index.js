@@ -2,6 +2,7 @@ import { jwtDecode } from 'jwt-decode';
 import { createApi } from '../../api';
 import { createStore } from '../../utils/store';
 import { wipeFiles } from '../files';
+import { deviceAlerts } from '../push/deviceAlerts';
 import { serverUrl } from '../serverUrl';
 import { wipeStorage } from '../storage';
 import { credentials } from './credentials';
@@ -44,6 +45,7 @@ export function createAuth() {
     state.set({ ready: true, session: null, expired });
     leaving = Promise.allSettled([
       credentials.forgetToken(),
+      deviceAlerts.clear(),
       wipeStorage(session.userId, { keepOwn: expired }),
       session.files.wipe({ keepOwn: expired }),
     ]);

@@ -8,6 +8,8 @@ import { createFiles } from '../files';
 import { newId } from '../ids';
 import { followChanges } from '../liveUpdates';
 import { watchForeground, watchNetwork } from '../network';
+import { followInbox } from '../push/inbox';
+import { createPushService } from '../push/PushService';
 import { createQueryClient, persistQueries } from '../queryCache';
 import { serverUrl } from '../serverUrl';
 import { createStorage } from '../storage';
@@ -54,6 +56,7 @@ export async function openSession({ token, user, onUnauthorized }) {
     drafts,
     files,
     chat,
+    push: createPushService({ api, socket, chat, storage, queryClient }),
     signal,
     getToken: link.getToken,
     close() {
@@ -66,6 +69,7 @@ export async function openSession({ token, user, onUnauthorized }) {
 
   socket.on('connect', renewToken);
   followChanges(session);
+  followInbox(session);
   watchNetwork(session);
   watchForeground(session);
   socket.connect();

@@ -1,0 +1,4 @@
+export const freelancersApi = (http) => ({
+  search: (params) => http.get('/freelancers', { params }),
+  get: (id) => http.get(`/freelancers/${id}`),
+});

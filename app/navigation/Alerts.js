@@ -1,0 +1,66 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useSession } from '../context/session';
+import { useMe } from '../hooks/account';
+import { useInbox, useMarkRead } from '../hooks/notifications';
+import { deviceAlerts } from '../services/push/deviceAlerts';
+import { destinationOf, notificationIcon } from '../utils/notifications';
+import { hideToast, toast } from '../utils/toast';
+
+const isInFront = () => focusManager.isFocused();
+
+/** A notification counts as read once its subject has been on screen, however it was reached. */
+function useReadOnArrival(subjectId) {
+  const { mutate: markRead } = useMarkRead();
+  const inFront = useSyncExternalStore(focusManager.subscribe, isInFront);
+  // A conversation's row is read when its messages are.
+  const unread = useInbox()
+    ?.items.filter(({ read, refId, type }) => !read && refId === subjectId && type !== 'message')
+    .map(({ id }) => id)
+    .join();
+
+  useEffect(() => {
+    if (unread && inFront) markRead(unread.split(','));
+  }, [unread, inFront, markRead]);
+}
+
+/** Shows what the PushService raises: as a banner, or as the system's alert if the app is behind. */
+export function Alerts({ navigation }) {
+  const { userId, push } = useSession();
+  const subjectId = useSyncExternalStore(
+    (listener) => navigation.addListener('state', listener),
+    () => navigation.getCurrentRoute()?.params?.id,
+  );
+  useReadOnArrival(subjectId);
+  // The PushService reads the alert switches from the account, so it is kept fresh.
+  useMe();
+
+  function open(notification) {
+    const { name, params } = destinationOf(notification);
+    navigation.navigate(name, params, { pop: true });
+  }
+
+  const announce = useEffectEvent((notification) => {
+    if (!isInFront()) return deviceAlerts.show({ ...notification, userId });
+    // The subject's own screen already shows the news.
+    if (subjectId && notification.refId === subjectId) return;
+    toast.notice(notification.title, {
+      detail: notification.body,
+      icon: notificationIcon(notification),
+      onPress: () => open(notification),
+    });
+  });
+  const openTapped = useEffectEvent((alert) => alert.userId === userId && open(alert));
+
+  useEffect(() => {
+    push.register();
+    const stops = [
+      push.onNotification((notification) => announce(notification)),
+      deviceAlerts.onTap((alert) => openTapped(alert)),
+      hideToast,
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [push]);
+
+  return null;
+}

@@ -1,0 +1,88 @@
+import { canMoveProposal } from '@freelancer-client-work/rules';
+import { View } from 'react-native';
+import { BottomBar } from '../../components/common/BottomBar';
+import { Button } from '../../components/common/Button';
+import { useConfirm } from '../../components/common/useConfirm';
+import { ROUTES } from '../../constants/routes';
+import { useSession } from '../../context/session';
+import { useMoveProposal } from '../../hooks/proposals';
+import { useOnline } from '../../hooks/useOnline';
+import { layout } from '../../styles/layout';
+import { LinkButton } from './LinkButton';
+import { MessageButton } from './MessageButton';
+
+const MOVES = {
+  decline: {
+    title: 'Decline',
+    kind: 'reject',
+    question: {
+      title: 'Decline this proposal?',
+      text: 'The freelancer will be told, and can apply again only if you invite them.',
+      action: 'Decline proposal',
+    },
+  },
+  withdraw: {
+    title: 'Withdraw',
+    kind: 'reject',
+    question: {
+      title: 'Withdraw your proposal?',
+      text: 'The client will be told. You can apply again while the job is open.',
+      action: 'Withdraw proposal',
+    },
+  },
+  shortlist: { title: 'Shortlist', kind: 'secondary' },
+};
+
+function Move({ move, id }) {
+  const { question, ...look } = MOVES[move];
+  const { run, isPending } = useMoveProposal(move);
+  const [confirm, dialog] = useConfirm();
+
+  async function press() {
+    if (!question || (await confirm({ ...question, destructive: true }))) run(id);
+  }
+
+  return (
+    <>
+      <Button small grow disabled={!useOnline()} busy={isPending} onPress={press} {...look} />
+      {dialog}
+    </>
+  );
+}
+
+function nextStep(proposal, role) {
+  const { contractId, offerId, canHire, jobId, freelancerId, status, job, bidAmount } = proposal;
+  if (contractId)
+    return { title: 'View contract', to: ROUTES.contract, params: { id: contractId } };
+  if (offerId) return { title: 'View offer', to: ROUTES.offer, params: { id: offerId } };
+  if (canHire)
+    return { title: 'Hire', to: ROUTES.sendOffer, params: { jobId, freelancerId, bid: bidAmount } };
+  const canReapply = role === 'freelancer' && status === 'withdrawn' && job.status === 'open';
+  return canReapply && { title: 'Apply again', to: ROUTES.proposalForm, params: { jobId } };
+}
+
+export function ProposalBar({ proposal }) {
+  const { id, status, jobId, job, client, freelancer } = proposal;
+  const { role } = useSession();
+  const online = useOnline();
+  const moves = Object.keys(MOVES).filter((move) => canMoveProposal(move, role, status));
+  const canMessage = proposal.canMessage && !freelancer.deleted && !job.deleted;
+  const other = role === 'client' ? freelancer : client;
+  const next = nextStep(proposal, role);
+  const hasRow = canMessage || moves.length > 0;
+  if (!hasRow && !next) return null;
+
+  return (
+    <BottomBar note={!online && hasRow && 'You need a connection for this.'}>
+      {hasRow && (
+        <View style={layout.row}>
+          {moves.map((move) => (
+            <Move key={move} move={move} id={id} />
+          ))}
+          {canMessage && <MessageButton small grow icon={null} userId={other.id} jobId={jobId} />}
+        </View>
+      )}
+      {next && <LinkButton {...next} />}
+    </BottomBar>
+  );
+}
