@@ -1,5 +1,5 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { existsSync, readdirSync, realpathSync } from 'node:fs';
+import { delimiter, dirname, join } from 'node:path';
 
 const onPath = (name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name));
 
@@ -14,3 +14,16 @@ export const findBrowser = () =>
   ]
     .flat()
     .find(existsSync);
+
+const versionsIn = (parent) =>
+  existsSync(parent)
+    ? readdirSync(parent)
+        .sort((a, b) => b - a)
+        .map((version) => join(parent, version, 'bin/initdb'))
+    : [];
+
+/** The folder of PostgreSQL's own programs, or undefined. Debian keeps them off the PATH. */
+export function findPostgres() {
+  const initdb = [...versionsIn('/usr/lib/postgresql'), ...onPath('initdb')].find(existsSync);
+  return initdb && dirname(realpathSync(initdb));
+}

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { join } from 'node:path';
 
 export const ROOT = join(import.meta.dirname, '..');
@@ -16,4 +17,12 @@ export function run(command, args, { env, ...options } = {}) {
     if (code !== 0) throw new Error(`${[command, ...args].join(' ')} ended with ${signal ?? code}`);
   });
   return Object.assign(finished, { child });
+}
+
+export async function freePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address();
+  await once(server.close(), 'close');
+  return port;
 }

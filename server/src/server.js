@@ -8,12 +8,8 @@ import { createTokens } from './adapters/tokens.js';
 import { openDatabase } from './db/index.js';
 import { createLimits } from './domain/limits.js';
 import { createHttp } from './http/index.js';
-import {
-  closeEndedSockets,
-  createPublisher,
-  createSocketServer,
-  serveSockets,
-} from './realtime/index.js';
+import { closeEndedSockets, createSocketServer, serveSockets } from './realtime/index.js';
+import { createPublisher } from './realtime/publisher.js';
 import { schedule } from './tasks/scheduler.js';
 import { SWEEPS } from './tasks/sweeps.js';
 
@@ -23,12 +19,14 @@ const SHUTDOWN_GRACE = 5 * SECOND;
 export async function startServer(config, overrides = {}) {
   const log = overrides.log ?? pino({ level: config.logLevel });
   const io = createSocketServer();
+  const database = await openDatabase(config, log);
+  const publisher = createPublisher(io, config, log);
   const ctx = {
     config,
     log,
-    ...(await openDatabase(config, log)),
+    ...database,
     clock: { now: Date.now },
-    publisher: createPublisher(io),
+    publisher,
     limits: createLimits(config),
     tokens: createTokens(config.jwtSecret),
     fileStore: createFileStore(config),
@@ -51,7 +49,7 @@ export async function startServer(config, overrides = {}) {
     // Closing the transports, unlike disconnecting the sockets, makes apps reconnect by themselves.
     await Promise.all([http.close(), io.close(), tasks.stop()]);
     clearTimeout(impatience);
-    await Promise.all([ctx.db.destroy(), ctx.images.close()]);
+    await Promise.all([ctx.db.destroy(), ctx.images.close(), publisher.close()]);
   }
 
   try {

@@ -41,6 +41,7 @@ function tools(db, engine) {
 
   return {
     db,
+    engine,
     ID: engine.idType,
     required,
     startsAt: (value) => (column) => column.notNull().defaultTo(value),
@@ -61,5 +62,8 @@ export async function migrate({ db, engine }) {
   }
   const provider = { getMigrations: async () => migrations };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (/previously executed migration .* is missing/.test(error?.message)) {
+    throw new Error('This database was saved by a newer release. Upgrade the server to open it.');
+  }
   if (error) throw error;
 }

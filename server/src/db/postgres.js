@@ -3,6 +3,7 @@ import pg from 'pg';
 
 const { INT8, NUMERIC } = pg.types.builtins;
 const DEADLOCK = '40P01';
+const CONNECTIONS = 10;
 
 // Every number stored is a whole one that fits a double, but pg gives these types as strings.
 const types = new pg.TypeOverrides();
@@ -24,14 +25,21 @@ class Client extends pg.Client {
   }
 }
 
-export function openPostgres({ databaseUrl }, log) {
+export function createPool({ databaseUrl }, log, size) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
+    max: size,
     connectionTimeoutMillis: 5000,
+    keepAlive: true,
     Client,
     types,
   });
   pool.on('error', (error) => log.warn(`A database connection dropped: ${error.message}`));
+  return pool;
+}
+
+export function openPostgres(config, log) {
+  const pool = createPool(config, log, CONNECTIONS);
   return { db: new Kysely({ dialect: new PostgresDialect({ pool }) }), engine };
 }
 

@@ -56,8 +56,10 @@ function connect(file) {
   };
 }
 
+export const sqliteFile = (dataDir) => join(dataDir, 'marketplace.sqlite');
+
 export function openSqlite({ dataDir }) {
-  const database = connect(join(dataDir, 'marketplace.sqlite'));
+  const database = connect(sqliteFile(dataDir));
   const dialect = Object.assign(new SqliteDialect({ database }), {
     createDriver: () => new Driver({ database }),
     createQueryCompiler: () => new Compiler(),

@@ -28,6 +28,10 @@ export function parse(schema, value) {
   throw invalid(fields);
 }
 
+const FULL_DISK = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
+// pg gives no code, only these words, for a connection that ends or cannot be had.
+const DATABASE_AWAY = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|SQLITE_BUSY|57P0|53300|08)|connect/i;
+
 /** Turns anything thrown into what the caller is told, over HTTP and sockets alike. */
 export function toRefusal(error, log) {
   if (error instanceof Refusal) return error;
@@ -37,5 +41,17 @@ export function toRefusal(error, log) {
   }
   // Only these: a database error's other fields can quote what people wrote.
   log.error({ code: error.code, stack: error.stack }, error.message);
+  if (FULL_DISK.test(error.code)) {
+    return new Refusal(
+      'unavailable',
+      'The server is out of storage space. Please try again later.',
+    );
+  }
+  if (DATABASE_AWAY.test(error.code ?? error.message)) {
+    return new Refusal(
+      'unavailable',
+      "The server can't reach its database. Please try again shortly.",
+    );
+  }
   return new Refusal('server_error', 'Something went wrong on our side. Please try again.');
 }

@@ -3,8 +3,15 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Refusal } from './errors.js';
 
 /** At most `points` in `duration` seconds. */
-const RATES = {
+export const RATES = {
   wrongPasswords: { points: 10, duration: 60, what: 'wrong passwords' },
+  // These two count by network address, which a whole office or mobile network may share.
+  signIns: { points: 600, duration: 60, what: 'sign-ins from your network' },
+  signUps: { points: 120, duration: 60, what: 'sign-ups from your network' },
+  requests: { points: 3000, duration: 60, what: 'requests' },
+  jobs: { points: 100, duration: 3600, what: 'jobs posted' },
+  proposals: { points: 200, duration: 3600, what: 'proposals' },
+  offers: { points: 200, duration: 3600, what: 'offers' },
   uploads: { points: 300, duration: 600, what: 'uploads' },
   invitations: { points: 200, duration: 3600, what: 'invitations' },
   messages: { points: 300, duration: 60, what: 'messages' },

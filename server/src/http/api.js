@@ -48,13 +48,13 @@ function mount(app, ctx, route, tag) {
     schema: describe(route, tag),
     // Before the body is read, so that a stranger cannot make the server take one in.
     async onRequest(request) {
-      if (route.open) return;
+      if (route.open) return route.limit && ctx.limits.spend(route.limit, request.ip);
       const token = request.headers.authorization?.replace(/^Bearer /i, '');
       request.user = await authenticate(ctx, token);
       if (route.role && route.role !== request.user.role) {
         throw forbidden(`Only a ${route.role} can do this.`);
       }
-      if (route.limit) await ctx.limits.spend(route.limit, request.user.id);
+      await ctx.limits.spend(route.limit ?? 'requests', request.user.id);
     },
     async handler(request, reply) {
       const input = {

@@ -1,11 +1,14 @@
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
+import { MINUTE } from '@freelancer-client-work/rules';
 import Fastify from 'fastify';
 import { notFound, toRefusal } from '../domain/errors.js';
 import { api } from './api.js';
 import { pages } from './pages.js';
 
 const BODY_LIMIT = 256 * 1024;
+// It bounds silence, not the whole request, so a slow upload may take as long as it needs.
+const LONGEST_SILENCE = 2 * MINUTE;
 
 const OPENAPI = {
   info: { title: 'Freelancer Client Work', version: '1' },
@@ -20,7 +23,12 @@ export async function createHttp(ctx) {
     reply.code(status).send({ code, message, fields });
   }
 
-  const app = Fastify({ bodyLimit: BODY_LIMIT, frameworkErrors: refuse });
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT,
+    connectionTimeout: LONGEST_SILENCE,
+    trustProxy: ctx.config.trustProxy,
+    frameworkErrors: refuse,
+  });
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(notFound('page'), request, reply));
 

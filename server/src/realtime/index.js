@@ -1,30 +1,22 @@
 import { SECOND } from '@freelancer-client-work/rules';
 import { Server } from 'socket.io';
 import { authenticate, liveSessionIds } from '../domain/accounts/sessions.js';
-import { parse, toRefusal, unauthorized } from '../domain/errors.js';
+import { parse, Refusal, toRefusal, unauthorized } from '../domain/errors.js';
 import { SOCKET_EVENTS } from './events.js';
 
+export const SOCKETS_PER_ACCOUNT = 20;
 const SESSIONS_PER_CHECK = 500;
 
 export const createSocketServer = () =>
   new Server({
     transports: ['websocket'],
     serveClient: false,
+    connectTimeout: 10 * SECOND,
     maxHttpBufferSize: 128 * 1024,
     // A dead link must be noticed well inside the 30 s in which a message may still send itself.
     pingInterval: 10 * SECOND,
     pingTimeout: 8 * SECOND,
   });
-
-/** Each socket is in two rooms, named by its user's id and its session's. No room means everyone. */
-export const createPublisher = (io) => ({
-  emit(userIds, event, payload, exceptSocketId = []) {
-    if (userIds.length > 0) io.to(userIds).except(exceptSocketId).emit(event, payload);
-  },
-  closeSessions(sessionIds) {
-    if (sessionIds.length > 0) io.in(sessionIds).disconnectSockets(true);
-  },
-});
 
 async function answer(ctx, socket, event, payload) {
   const { user } = socket.data;
@@ -42,14 +34,28 @@ async function answer(ctx, socket, event, payload) {
 export function serveSockets(io, ctx) {
   io.use(async (socket, next) => {
     try {
-      socket.data.user = await authenticate(ctx, socket.handshake.auth.token);
+      const user = await authenticate(ctx, socket.handshake.auth.token);
+      await ctx.limits.spend('requests', user.id);
+      if (
+        ctx.config.rateLimits &&
+        io.sockets.adapter.rooms.get(user.id)?.size >= SOCKETS_PER_ACCOUNT
+      ) {
+        throw new Refusal(
+          'limit_reached',
+          `An account can have ${SOCKETS_PER_ACCOUNT} devices connected.`,
+        );
+      }
+      socket.data.user = user;
       next();
     } catch (error) {
-      next(new Error(toRefusal(error, ctx.log).code));
+      const { code, message } = toRefusal(error, ctx.log);
+      next(Object.assign(new Error(code), { data: { code, message } }));
     }
   });
 
   io.on('connection', (socket) => {
+    // It would keep the request's headers for as long as the socket lives.
+    socket.conn.request = null;
     socket.join([socket.data.user.id, socket.data.user.sessionId]);
     for (const event of SOCKET_EVENTS) {
       socket.on(event.name, async (...args) => {

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { transact } from '../../db/transaction.js';
 import { invalid, unauthorized } from '../errors.js';
@@ -32,6 +32,20 @@ export async function confirmPassword(ctx, user, password) {
 async function storePassword(tx, userId, passwordHash, except) {
   await tx.db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
   await endSessions(tx, userId, { except });
+}
+
+/** For the operator: gives the account a new random password, or null if there is no such account. */
+export async function resetPassword(ctx, email) {
+  const user = await ctx.db
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  if (!user) return null;
+  const password = randomBytes(12).toString('base64url');
+  const passwordHash = await hash(password);
+  await transact(ctx, (tx) => storePassword(tx, user.id, passwordHash));
+  return password;
 }
 
 export async function changePassword(ctx, user, { password, newPassword }) {

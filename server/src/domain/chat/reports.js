@@ -20,3 +20,23 @@ export async function reportMessage(ctx, user, messageId, { reason }) {
     .onConflict((clash) => clash.columns(['messageId', 'reporterId']).doNothing())
     .execute();
 }
+
+/** For the operator, newest first. */
+export const listReports = ({ db }) =>
+  db
+    .selectFrom('reports')
+    .innerJoin('messages', 'messages.id', 'reports.messageId')
+    .innerJoin('users as reporter', 'reporter.id', 'reports.reporterId')
+    .innerJoin('users as sender', 'sender.id', 'messages.senderId')
+    .select([
+      'reports.createdAt',
+      'reporter.displayName as reporter',
+      'reporter.email as reporterEmail',
+      'reports.reason',
+      'sender.displayName as sender',
+      'sender.email as senderEmail',
+      'reports.body as message',
+      'reports.fileName',
+    ])
+    .orderBy('reports.n', 'desc')
+    .execute();

@@ -17,7 +17,7 @@ import { proposalRoutes } from './proposals.js';
  *   method, url, summary   each `:parameter` in the url is an id
  *   open                   true if it needs no sign-in
  *   role                   the only role that may call it
- *   limit                  the rate that it counts against
+ *   limit                  the rate that it counts against, if not the general one
  *   query, body, response  zod schemas; with no response it answers 204
  *   status                 if not 200 or 204
  *   schema                 JSON Schema for what zod cannot describe, such as a file

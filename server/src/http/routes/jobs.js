@@ -71,6 +71,7 @@ export const jobRoutes = [
     url: '/jobs',
     summary: 'Post a job',
     role: 'client',
+    limit: 'jobs',
     body: jobForm,
     status: 201,
     response: jobDetail,

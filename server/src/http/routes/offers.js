@@ -36,6 +36,7 @@ export const offerRoutes = [
     url: '/offers',
     summary: 'Send an offer: a rate on an hourly job, else a total and its milestones',
     role: 'client',
+    limit: 'offers',
     body: offerForm,
     status: 201,
     response: offerRecord,

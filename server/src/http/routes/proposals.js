@@ -37,6 +37,7 @@ export const proposalRoutes = [
     url: '/jobs/:id/proposals',
     summary: 'Send a proposal. It accepts a pending invitation to the job',
     role: 'freelancer',
+    limit: 'proposals',
     body: proposalForm,
     status: 201,
     response: proposalRecord,
