@@ -34,6 +34,9 @@ export const canAddMilestone = (role, { status, rate }) =>
 /** Funded but not approved: what ending the contract would refund. */
 export const isHeld = ({ status }) => status === 'funded' || status === 'submitted';
 
+/** An approved milestone is released sooner or later, whatever happens to the contract. */
+export const isPaid = ({ status }) => status === 'approved' || status === 'released';
+
 export const totalOf = (milestones) => sumAmounts(milestones.map((milestone) => milestone.amount));
 
 /** Why this side cannot end the contract now, or null. */

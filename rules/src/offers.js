@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { milestoneForm, MOST_MILESTONES, totalOf } from './contracts.js';
 import { amount, id, optional, text } from './fields.js';
 import { REASON_NOTE } from './invitations.js';
+import { parseAmount, sumAmounts, toAmount, toHundredths } from './money.js';
 import { movesAllowedBy } from './moves.js';
 import { DAY } from './time.js';
 
@@ -41,6 +42,18 @@ export const OFFER_TERMS = {
       when: ({ issues }) => issues.length === 0,
     }),
 };
+
+/**
+ * Adds up a fixed-price offer as typed so far. Gives the milestones' `sum`, the `total` once it is
+ * an amount, and what the sum is `short` of it or `over` it by. Those that do not apply are null.
+ */
+export function tallyMilestones(typed) {
+  const read = (text) => parseAmount(text).amount ?? null;
+  const sum = sumAmounts(typed.milestones.map((milestone) => read(milestone.amount) ?? '0.00'));
+  const total = read(typed.totalAmount);
+  const gap = total ? toHundredths(total) - toHundredths(sum) : 0;
+  return { sum, total, short: gap > 0 ? toAmount(gap) : null, over: gap < 0 ? toAmount(-gap) : null };
+}
 
 /** What can be checked before the job is known. */
 export const offerForm = z.object({

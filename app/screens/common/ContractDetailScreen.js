@@ -1,5 +1,5 @@
-import { EmptyState } from '../../components/common/EmptyState';
+import { Contract } from './contract/Contract';
 
-export function ContractDetailScreen() {
-  return <EmptyState icon="construct-outline" title="Not built yet" />;
+export function ContractDetailScreen({ route }) {
+  return <Contract id={route.params.id} />;
 }

@@ -1,5 +1,32 @@
-import { EmptyState } from '../../components/common/EmptyState';
+import { QueryList } from '../../components/common/QueryList';
+import { DealCard } from '../../components/contracts/DealCard';
+import { CONTRACT_BADGES, contractProgress } from '../../components/contracts/status';
+import { ROUTES } from '../../constants/routes';
+import { useSession } from '../../context/session';
+import { useContracts } from '../../hooks/contracts';
+import { OffersSection } from './OffersSection';
 
-export function ContractsScreen() {
-  return <EmptyState icon="construct-outline" title="Not built yet" />;
+const HOW_TO_START = {
+  client: 'Hire someone from the proposals on your job. The contract starts when they accept.',
+  freelancer: "A contract starts when you accept a client's offer.",
+};
+
+export function ContractsScreen({ navigation }) {
+  const { role } = useSession();
+  return (
+    <QueryList
+      query={useContracts()}
+      header={role === 'client' ? <OffersSection above="Your contracts" /> : undefined}
+      empty={{ icon: 'ribbon-outline', title: 'No contracts yet', text: HOW_TO_START[role] }}
+      renderItem={(contract) => (
+        <DealCard
+          deal={contract}
+          role={role}
+          status={CONTRACT_BADGES[contract.status]}
+          detail={contractProgress(role, contract)}
+          onPress={() => navigation.navigate(ROUTES.contract, { id: contract.id })}
+        />
+      )}
+    />
+  );
 }

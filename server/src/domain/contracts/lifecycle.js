@@ -1,4 +1,4 @@
-import { barToEnding, isHeld } from '@freelancer-client-work/rules';
+import { barToEnding, isHeld, isPaid } from '@freelancer-client-work/rules';
 import { transact } from '../../db/transaction.js';
 import { changeDealings, createDealing, presentOne } from '../dealings.js';
 import { conflict } from '../errors.js';
@@ -48,9 +48,7 @@ export const endContract = (ctx, user, id) =>
         note: null,
       });
     }
-    // An approved milestone is released sooner or later, whatever happens to the contract.
-    const paid = milestones.some(({ status }) => status === 'approved' || status === 'released');
-    if (paid || contract.rate !== null) await countAsCompleted(tx, contract.freelancerId);
+    if (milestones.some(isPaid) || contract.rate !== null) await countAsCompleted(tx, contract.freelancerId);
 
     const [ended] = await changeDealings(
       tx,

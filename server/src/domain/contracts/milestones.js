@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   canAddMilestone,
   canMoveMilestone,
+  isPaid,
   MOST_MILESTONES,
   toHundredths,
 } from '@freelancer-client-work/rules';
@@ -29,7 +30,7 @@ const DONE = {
   fund: ({ status }) => status !== 'pending',
   submit: ({ status }) => status === 'submitted',
   requestChanges: ({ status, returnedAt }) => status === 'funded' && returnedAt !== null,
-  approve: ({ status }) => status === 'approved' || status === 'released',
+  approve: isPaid,
 };
 
 function obstacle({ status, charging }, contract) {

@@ -1,0 +1,43 @@
+import { formatDate } from '../../utils/dates';
+
+/** The props of the banner that says where an offer stands. `state` allows for its expiry. */
+export function offerBanner(state, role, { client, freelancer, reason, expiresAt }) {
+  const until = formatDate(expiresAt);
+  const banners = {
+    sent: {
+      tone: 'pending',
+      icon: 'time-outline',
+      ...(role === 'client'
+        ? { title: 'Offer sent', text: `${freelancer.displayName} has until ${until} to answer.` }
+        : {
+            title: `${client.displayName} wants to hire you`,
+            text: `Accept by ${until} to start the contract.`,
+          }),
+    },
+    accepted: {
+      tone: 'success',
+      icon: 'checkmark-circle-outline',
+      title: 'Offer accepted',
+      text: 'The work goes on in its contract.',
+    },
+    declined: {
+      tone: 'danger',
+      icon: 'close-circle-outline',
+      title: 'Offer declined',
+      text: reason ? `“${reason}”` : 'No reason was given.',
+    },
+    withdrawn: {
+      tone: 'neutral',
+      icon: 'arrow-undo-outline',
+      title: 'Offer withdrawn',
+      text: 'It can no longer be accepted.',
+    },
+    expired: {
+      tone: 'neutral',
+      icon: 'hourglass-outline',
+      title: 'Offer expired',
+      text: `It had no answer by ${until}.`,
+    },
+  };
+  return banners[state];
+}
