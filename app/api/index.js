@@ -2,6 +2,7 @@ import { accountApi } from './account.js';
 import { attachmentsApi } from './attachments.js';
 import { blocksApi } from './blocks.js';
 import { createClient } from './client.js';
+import { contractsApi } from './contracts.js';
 import { conversationsApi } from './conversations.js';
 import { freelancersApi } from './freelancers.js';
 import { invitationsApi } from './invitations.js';
@@ -9,6 +10,8 @@ import { jobsApi } from './jobs.js';
 import { messagesApi } from './messages.js';
 import { notificationsApi } from './notifications.js';
 import { proposalsApi } from './proposals.js';
+import { milestonesApi } from './milestones.js';
+import { offersApi } from './offers.js';
 
 /** `options` are `baseUrl`, and for a session `getToken`, `onUnauthorized` and `signal`. */
 export function createApi(options) {
@@ -17,6 +20,7 @@ export function createApi(options) {
     account: accountApi(http),
     attachments: attachmentsApi(http),
     blocks: blocksApi(http),
+    contracts: contractsApi(http),
     conversations: conversationsApi(http),
     freelancers: freelancersApi(http),
     invitations: invitationsApi(http),
@@ -24,5 +28,7 @@ export function createApi(options) {
     messages: messagesApi(http),
     notifications: notificationsApi(http),
     proposals: proposalsApi(http),
+    milestones: milestonesApi(http),
+    offers: offersApi(http),
   };
 }

@@ -44,15 +44,23 @@ export const OFFER_TERMS = {
 };
 
 /**
- * Adds up a fixed-price offer as typed so far. Gives the milestones' `sum`, the `total` once it is
- * an amount, and what the sum is `short` of it or `over` it by. Those that do not apply are null.
+ * Adds up a fixed-price offer as typed so far: the milestones' `sum`, the `total`, and what the sum
+ * is `short` of it or `over` it by, each null where it does not apply. The sum is `wrong` only once
+ * every amount can be read. Until then, the form's own messages say more.
  */
 export function tallyMilestones(typed) {
   const read = (text) => parseAmount(text).amount ?? null;
-  const sum = sumAmounts(typed.milestones.map((milestone) => read(milestone.amount) ?? '0.00'));
+  const amounts = typed.milestones.map((milestone) => read(milestone.amount));
+  const sum = sumAmounts(amounts.filter(Boolean));
   const total = read(typed.totalAmount);
   const gap = total ? toHundredths(total) - toHundredths(sum) : 0;
-  return { sum, total, short: gap > 0 ? toAmount(gap) : null, over: gap < 0 ? toAmount(-gap) : null };
+  return {
+    sum,
+    total,
+    short: gap > 0 ? toAmount(gap) : null,
+    over: gap < 0 ? toAmount(-gap) : null,
+    wrong: gap !== 0 && amounts.every(Boolean),
+  };
 }
 
 /** What can be checked before the job is known. */

@@ -1,8 +1,7 @@
 import { formatPrice } from '@freelancer-client-work/rules';
 
 /** The price of an offer or a contract: "$300", or "$45/hr". */
-export const priceOf = ({ rate, totalAmount, job }) =>
-  formatPrice(rate ?? totalAmount, { ...job, budgetType: rate ? 'hourly' : 'fixed' });
+export const priceOf = ({ rate, totalAmount, job }) => formatPrice(rate ?? totalAmount, job);
 
 /** That price as one of a hero's facts. */
 export const priceFact = (deal) => ({

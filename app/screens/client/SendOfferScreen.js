@@ -1,5 +1,97 @@
+import {
+  barToOffering,
+  formatPrice,
+  OFFER_TERMS,
+  tallyMilestones,
+} from '@freelancer-client-work/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
+import { Hero } from '../../components/common/Hero';
+import { QueryScreen } from '../../components/common/QueryScreen';
+import { Screen } from '../../components/common/Screen';
+import { BLANK_MILESTONE } from '../../components/contracts/MilestoneFields';
+import { HOURLY_NOTE } from '../../components/contracts/terms';
+import { AmountField } from '../../components/form/AmountField';
+import { MilestoneListField } from '../../components/offers/MilestoneListField';
+import { RunningTotal } from '../../components/offers/RunningTotal';
+import { ROUTES } from '../../constants/routes';
+import { useFreelancer } from '../../hooks/freelancers';
+import { useJob } from '../../hooks/jobs';
+import { useSendOffer } from '../../hooks/offers';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { SubmitBar } from '../common/SubmitBar';
+import { useLeaveGuard } from '../common/useLeaveGuard';
 
-export function SendOfferScreen() {
-  return <EmptyState icon="construct-outline" title="Not built yet" />;
+const startingTerms = (hourly, amount) =>
+  hourly ? { rate: amount } : { totalAmount: amount, milestones: [{ ...BLANK_MILESTONE, amount }] };
+
+function FixedPriceBar({ control, currency, ...button }) {
+  const tally = tallyMilestones(useWatch({ control }));
+  return (
+    <SubmitBar {...button} disabled={tally.wrong}>
+      <RunningTotal tally={tally} currency={currency} />
+    </SubmitBar>
+  );
+}
+
+function OfferForm({ job, freelancerId, bid }) {
+  const navigation = useNavigation();
+  const name = useFreelancer(freelancerId).data?.displayName;
+  const { send } = useSendOffer();
+  const { budgetType, currency } = job;
+  const hourly = budgetType === 'hourly';
+  const form = useSchemaForm(OFFER_TERMS[budgetType], startingTerms(hourly, bid ?? job.budget));
+  const { control, submit, isSubmitting } = form;
+  const dialog = useLeaveGuard(form);
+
+  const sendTerms = submit(async (terms) => {
+    const { id } = await send({ ...terms, jobId: job.id, freelancerId });
+    if (navigation.isFocused()) navigation.replace(ROUTES.offer, { id });
+  });
+  const button = { title: 'Send offer', busy: isSubmitting, onPress: sendTerms };
+  const footer = hourly ? (
+    <SubmitBar {...button} />
+  ) : (
+    <FixedPriceBar {...button} control={control} currency={currency} />
+  );
+
+  return (
+    <Screen footer={footer}>
+      <Hero
+        title={name ? `Hire ${name}` : 'Hire'}
+        subtitle={`${job.title} · Budget ${formatPrice(job.budget, job)}`}
+      />
+      <Card>
+        <AmountField
+          control={control}
+          currency={currency}
+          {...(hourly
+            ? { hourly, name: 'rate', label: 'Rate', hint: HOURLY_NOTE }
+            : {
+                name: 'totalAmount',
+                label: 'Total',
+                hint: 'Split it into milestones. You pay for each when you fund it.',
+              })}
+        />
+      </Card>
+      {!hourly && <MilestoneListField control={control} currency={currency} />}
+      {dialog}
+    </Screen>
+  );
+}
+
+/** `bid`, from the freelancer's proposal, is where the amount starts. */
+export function SendOfferScreen({ route }) {
+  const { jobId, freelancerId, bid } = route.params;
+  return (
+    <QueryScreen query={useJob(jobId)}>
+      {(job) => {
+        const bar = barToOffering({ job });
+        if (bar) return <EmptyState icon="lock-closed-outline" title="No more offers" text={bar} />;
+        return <OfferForm key={job.budgetType} job={job} freelancerId={freelancerId} bid={bid} />;
+      }}
+    </QueryScreen>
+  );
 }

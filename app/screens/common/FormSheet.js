@@ -22,7 +22,7 @@ export function FormSheet({ schema, defaults, action, onSend, children, ...sheet
     <>
       {!online && (
         <Text variant="small" color="muted" centred>
-          This needs a connection.
+          You need a connection for this.
         </Text>
       )}
       <Button {...action} busy={isSubmitting} disabled={!online} onPress={submit(send)} />

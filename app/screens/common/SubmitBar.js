@@ -3,10 +3,11 @@ import { Button } from '../../components/common/Button';
 import { useOnline } from '../../hooks/useOnline';
 
 /** A bar with one button that needs a connection. Offline, it is disabled and says why. */
-export function SubmitBar(button) {
+export function SubmitBar({ children, ...button }) {
   const online = useOnline();
   return (
     <BottomBar note={!online && 'You need a connection for this.'}>
+      {children}
       <Button {...button} disabled={!online || button.disabled} />
     </BottomBar>
   );

@@ -29,6 +29,16 @@ const countAsCompleted = (tx, freelancerId) =>
     .where('id', '=', freelancerId)
     .execute();
 
+async function refundMilestone(tx, contract, milestone) {
+  await passOn(tx, 'refund', contract, milestone);
+  await changeMilestone(tx, milestone.id, {
+    status: 'pending',
+    paymentRef: null,
+    returnedAt: null,
+    note: null,
+  });
+}
+
 export const endContract = (ctx, user, id) =>
   transact(ctx, async (tx) => {
     const contract = await lockOwnContract(tx, user, id);
@@ -37,17 +47,6 @@ export const endContract = (ctx, user, id) =>
     const bar = barToEnding(user.role, milestones, tx.now);
     if (bar) throw conflict(bar);
 
-    let refund = 0;
-    for (const milestone of milestones.filter(isHeld)) {
-      refund += milestone.amount;
-      await passOn(tx, 'refund', contract, milestone);
-      await changeMilestone(tx, milestone.id, {
-        status: 'pending',
-        paymentRef: null,
-        returnedAt: null,
-        note: null,
-      });
-    }
     if (milestones.some(isPaid) || contract.rate !== null) await countAsCompleted(tx, contract.freelancerId);
 
     const [ended] = await changeDealings(
@@ -56,6 +55,10 @@ export const endContract = (ctx, user, id) =>
       { id },
       { status: 'ended', endedAt: tx.now },
     );
+    const held = milestones.filter(isHeld);
+    const refund = held.reduce((sum, { amount }) => sum + amount, 0);
     await contractNotices.endedBy[user.role](tx, [ended], refund);
+    // Last, so that a slow processor does not hold up the news.
+    for (const milestone of held) await refundMilestone(tx, contract, milestone);
     return presentOne(tx, CONTRACTS, user, ended);
   });

@@ -114,7 +114,9 @@ export async function fundMilestone(ctx, user, id, { cardToken }) {
       "The payment isn't confirmed yet. Trying again won't charge you twice.",
     );
   }
-  return readMilestone(ctx, user, id);
+  const milestone = await readMilestone(ctx, user, id);
+  if (milestone.status === 'pending') throw conflict(`${ENDED} Your payment is being refunded.`);
+  return milestone;
 }
 
 const REVIEW_CHANGES = {

@@ -1,6 +1,7 @@
 // A payment is stored first, then put to the processor outside any transaction, then its outcome
 // is stored. Whatever is cut short in between stays pending, and is put again under the same key.
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { toAmount } from '@freelancer-client-work/rules';
 import { transact } from '../../db/transaction.js';
 import { announce } from '../dealings.js';
@@ -46,16 +47,26 @@ async function takeEffect(tx, contract, { kind, milestoneId: id, amount, ref }) 
   );
 }
 
+/** Gives the processor's outcome, or null if it fails or takes too long. */
+async function ask({ processor, log }, { id, kind, amount, currency, source }) {
+  try {
+    return await Promise.race([
+      processor[kind]({ key: id, amount: toAmount(amount), currency, source }),
+      sleep(processor.timeout, null, { ref: false }).then(() => {
+        throw new Error('No answer in time');
+      }),
+    ]);
+  } catch (error) {
+    log.warn(`Payment ${id} will be tried again: ${error.message}`);
+    return null;
+  }
+}
+
 /** Gives the payment as it then stands, which is still `pending` if the processor did not answer. */
 export async function settle(ctx, payment) {
-  const { id, kind, amount, currency, source } = payment;
-  let outcome;
-  try {
-    outcome = await ctx.processor[kind]({ key: id, amount: toAmount(amount), currency, source });
-  } catch (error) {
-    ctx.log.warn(`Payment ${id} will be tried again: ${error.message}`);
-    return payment;
-  }
+  const { id } = payment;
+  const outcome = await ask(ctx, payment);
+  if (!outcome) return payment;
 
   return transact(ctx, async (tx) => {
     const contract = await lockContract(tx, payment.contractId);

@@ -57,7 +57,7 @@ async function hire(tx, offer, job) {
 /** `move` is `accept`, `decline` or `withdraw`. */
 export const moveOffer = (ctx, user, id, move, { reason }) =>
   moveDealing(ctx, OFFERS, user, id, move, {
-    changes: { reason },
+    changes: move === 'decline' && { reason },
     async effect(tx, offer, job) {
       if (move === 'accept') await hire(tx, offer, job);
       await offerNotices[move](tx, [offer]);
