@@ -8,10 +8,10 @@ import { freelancersApi } from './freelancers.js';
 import { invitationsApi } from './invitations.js';
 import { jobsApi } from './jobs.js';
 import { messagesApi } from './messages.js';
-import { notificationsApi } from './notifications.js';
-import { proposalsApi } from './proposals.js';
 import { milestonesApi } from './milestones.js';
+import { notificationsApi } from './notifications.js';
 import { offersApi } from './offers.js';
+import { proposalsApi } from './proposals.js';
 
 /** `options` are `baseUrl`, and for a session `getToken`, `onUnauthorized` and `signal`. */
 export function createApi(options) {
@@ -26,9 +26,9 @@ export function createApi(options) {
     invitations: invitationsApi(http),
     jobs: jobsApi(http),
     messages: messagesApi(http),
-    notifications: notificationsApi(http),
-    proposals: proposalsApi(http),
     milestones: milestonesApi(http),
+    notifications: notificationsApi(http),
     offers: offersApi(http),
+    proposals: proposalsApi(http),
   };
 }

@@ -1,9 +1,4 @@
-import {
-  advance,
-  ledgerOf,
-  meet,
-  startContract,
-} from '../../server/test/support/deals.js';
+import { advance, ledgerOf, meet, startContract } from '../../server/test/support/deals.js';
 import { PASSWORD } from '../../server/test/support/person.js';
 import { hire } from '../../server/test/support/samples.js';
 import { expect, test } from './support/fixtures.js';

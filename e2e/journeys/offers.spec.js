@@ -125,10 +125,7 @@ test('accepting an offer that has just expired says so, and shows its true state
   await phone.inspect('offer-expired');
 });
 
-test('a due date picked in Auckland is the same day in Los Angeles', async ({
-  open,
-  market,
-}) => {
+test('a due date picked in Auckland is the same day in Los Angeles', async ({ open, market }) => {
   const pair = await meet(market);
   const dan = await open(pair.client, offerForm(pair), { timezoneId: 'Pacific/Auckland' });
   await dan.fill({ Title: 'Logo', 'Due date (optional)': '2040-03-15' });

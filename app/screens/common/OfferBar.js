@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { BottomBar } from '../../components/common/BottomBar';
 import { Button } from '../../components/common/Button';
 import { useConfirm } from '../../components/common/useConfirm';
+import { otherParty } from '../../components/contracts/terms';
 import { TextField } from '../../components/form/TextField';
 import { ROUTES } from '../../constants/routes';
 import { useSession } from '../../context/session';
@@ -13,7 +14,7 @@ import { useOnline } from '../../hooks/useOnline';
 import { layout } from '../../styles/layout';
 import { toast } from '../../utils/toast';
 import { FormSheet } from './FormSheet';
-import { MessagePartyButton } from './MessagePartyButton';
+import { MessageButton } from './MessageButton';
 
 function DeclineSheet({ offer, ...sheet }) {
   const decline = useOfferMove(offer.id, 'decline');
@@ -72,7 +73,11 @@ export function OfferBar({ offer, state }) {
 
   return (
     <BottomBar note={!online && state === 'sent' && 'Offers need a connection.'}>
-      <MessagePartyButton deal={offer} kind={state === 'sent' ? 'primary' : 'secondary'} />
+      <MessageButton
+        userId={otherParty(role, offer).id}
+        jobId={jobId}
+        kind={state === 'sent' ? 'primary' : 'secondary'}
+      />
       {can('accept') && (
         <View style={layout.row}>
           <Button

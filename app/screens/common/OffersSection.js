@@ -44,7 +44,7 @@ export function OffersSection({ above }) {
           onPress={() => query.fetchNextPage()}
         />
       )}
-      {above && <SectionTitle title={above} />}
+      <SectionTitle title={above} />
     </>
   );
 }

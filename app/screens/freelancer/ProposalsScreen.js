@@ -3,12 +3,14 @@ import { SentProposalCard } from '../../components/proposals/ProposalCard';
 import { ROUTES } from '../../constants/routes';
 import { useProposals } from '../../hooks/proposals';
 import { useNow } from '../../utils/useNow';
+import { OffersSection } from '../common/OffersSection';
 
 export function ProposalsScreen({ navigation }) {
   const now = useNow();
   return (
     <QueryList
       query={useProposals()}
+      header={<OffersSection above="Your proposals" />}
       empty={{
         icon: 'document-text-outline',
         title: 'No proposals yet',

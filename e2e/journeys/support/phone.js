@@ -14,9 +14,9 @@ function smallTargets([selector, least]) {
 }
 
 /** One person's phone, in the words of what they see. Names match whole unless given as a RegExp. */
-export function phoneOn(page) {
+export function phoneOn(page, area = page) {
   const role = (kind) => (name) =>
-    page.getByRole(kind, { name, exact: true }).filter({ visible: true });
+    area.getByRole(kind, { name, exact: true }).filter({ visible: true });
   // Covered tabs stay in the page, hidden only from assistive technology.
   const onScreen = page.locator(':visible:not([aria-hidden=true] *)');
   const phone = {
@@ -26,9 +26,11 @@ export function phoneOn(page) {
     heading: role('heading'),
     tab: (title) => role('tab')(new RegExp(`^${title}`)),
     field: (label) =>
-      page.getByLabel(label, { exact: true }).and(onScreen).and(page.locator('input, textarea')),
+      area.getByLabel(label, { exact: true }).and(onScreen).and(page.locator('input, textarea')),
     /** Any text on screen that holds `text`. */
-    text: (text) => page.getByText(text).and(onScreen),
+    text: (text) => area.getByText(text).and(onScreen),
+    /** The same phone, looking only inside the group of that name. */
+    within: (name) => phoneOn(page, role('group')(name)),
     dialog: () => page.getByRole('dialog').last(),
     /** A toast, a field's error or the Offline banner. */
     alert: (text) => page.getByRole('alert').filter({ hasText: text }),

@@ -5,12 +5,12 @@ import { QueryScreen } from '../../../components/common/QueryScreen';
 import { Screen } from '../../../components/common/Screen';
 import { ContractHero } from '../../../components/contracts/ContractHero';
 import { PartyCard } from '../../../components/contracts/PartyCard';
-import { HOURLY_NOTE } from '../../../components/contracts/terms';
+import { HOURLY_NOTE, otherParty } from '../../../components/contracts/terms';
 import { ROUTES } from '../../../constants/routes';
 import { useSession } from '../../../context/session';
 import { useContract } from '../../../hooks/contracts';
 import { useOnline } from '../../../hooks/useOnline';
-import { MessagePartyButton } from '../MessagePartyButton';
+import { MessageButton } from '../MessageButton';
 import { EndContractRow } from './EndContractRow';
 import { Milestones } from './Milestones';
 
@@ -24,7 +24,7 @@ export function Contract({ id }) {
         const active = contract.status === 'active';
         const footer = (
           <BottomBar note={!online && active && 'Payments and changes need a connection.'}>
-            <MessagePartyButton deal={contract} />
+            <MessageButton userId={otherParty(role, contract).id} jobId={contract.jobId} />
           </BottomBar>
         );
         return (

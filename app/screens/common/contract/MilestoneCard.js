@@ -4,6 +4,7 @@ import { Badge } from '../../../components/common/Badge';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
+import { LongText } from '../../../components/common/LongText';
 import { Text } from '../../../components/common/Text';
 import { useConfirm } from '../../../components/common/useConfirm';
 import { MilestoneTerms } from '../../../components/contracts/MilestoneTerms';
@@ -21,7 +22,7 @@ function Note({ milestone: { note, returnedAt } }) {
       <Text variant="tag" color={returnedAt ? 'pending' : 'muted'}>
         {returnedAt ? 'Changes requested' : 'Note'}
       </Text>
-      {note && <Text selectable>{note}</Text>}
+      {note && <LongText text={note} />}
     </View>
   );
 }

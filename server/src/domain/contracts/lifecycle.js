@@ -47,7 +47,8 @@ export const endContract = (ctx, user, id) =>
     const bar = barToEnding(user.role, milestones, tx.now);
     if (bar) throw conflict(bar);
 
-    if (milestones.some(isPaid) || contract.rate !== null) await countAsCompleted(tx, contract.freelancerId);
+    if (milestones.some(isPaid) || contract.rate !== null)
+      await countAsCompleted(tx, contract.freelancerId);
 
     const [ended] = await changeDealings(
       tx,
