@@ -79,6 +79,7 @@ export const fonts = {
 const style = (fontSize, lineHeight, font) => ({ fontSize, lineHeight, fontFamily: fonts[font] });
 
 export const type = {
+  emoji: style(36, 46, 'regular'),
   display: style(28, 34, 'bold'),
   hero: style(22, 28, 'bold'),
   header: style(20, 26, 'bold'),

@@ -25,3 +25,23 @@ export function timeLeft(until, now) {
   if (left < 2 * DAY) return plural(Math.round(left / HOUR), 'hour');
   return plural(Math.round(left / DAY), 'day');
 }
+
+export const formatTime = (time) => dayjs(time).format('h:mm A');
+
+export const isSameDay = (a, b) => new Date(a).toDateString() === new Date(b).toDateString();
+
+/** "Today", "Yesterday", a weekday within the week, and then the date. */
+export function dayName(time, now, { short } = {}) {
+  const day = dayjs(time);
+  // Rounded, since a day can have 23 or 25 hours.
+  const age = Math.round((dayjs(now).startOf('day') - day.startOf('day')) / DAY);
+  if (age === 0) return 'Today';
+  if (age === 1) return 'Yesterday';
+  if (age > 1 && age < 7) return day.format(short ? 'ddd' : 'dddd');
+  const date = short ? 'D MMM' : 'D MMMM';
+  return day.format(day.isSame(now, 'year') ? date : `${date} YYYY`);
+}
+
+/** The time if it was today, else the day. */
+export const timeOrDay = (time, now) =>
+  isSameDay(time, now) ? formatTime(time) : dayName(time, now, { short: true });

@@ -1,5 +1,92 @@
-import { EmptyState } from '../../components/common/EmptyState';
+import * as Haptics from 'expo-haptics';
+import { useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { DealStrip } from '../../components/chat/DealStrip';
+import { FileHost } from '../../components/files/FileHost';
+import { ROUTES } from '../../constants/routes';
+import { useSession } from '../../context/session';
+import { useThread } from '../../hooks/chat';
+import { useFileHost } from '../../hooks/files';
+import { useStartReply } from '../../hooks/useComposer';
+import { colors } from '../../styles/tokens';
+import { useStore } from '../../utils/useStore';
+import { Footer } from './conversation/Footer';
+import { History } from './conversation/History';
+import { MessageMenu } from './conversation/MessageMenu';
+import { usePeerHeader } from './conversation/usePeerHeader';
 
-export function ConversationScreen() {
-  return <EmptyState icon="construct-outline" title="Not built yet" />;
+/** Opens at the message numbered `seq` if the route has one, as a search result does. */
+export function ConversationScreen({ navigation, route: { params } }) {
+  const { id } = params;
+  const { userId, chat } = useSession();
+  const thread = useThread(id, Number(params.seq) || undefined);
+  const conversation = useStore(thread.conversation);
+  const startReply = useStartReply(id);
+  const [menu, setMenu] = useState(null);
+  const input = useRef(null);
+  const list = useRef(null);
+
+  // Every row gets `actions`, so it must not follow the whole record, which each message changes.
+  const peerName = conversation?.peer.displayName ?? '';
+  const canSend = Boolean(conversation?.canSend);
+  usePeerHeader(thread, peerName);
+
+  function showMenu(entry) {
+    Keyboard.dismiss();
+    setMenu({ chosen: entry, open: true, at: Date.now() });
+  }
+
+  const actions = {
+    ...thread,
+    userId,
+    showMenu,
+    progressOf: chat.progress,
+    nameOf: (senderId, self = 'You') => (senderId === userId ? self : peerName),
+    canReply: ({ seq, deleted }) => canSend && seq !== null && !deleted,
+    hold(entry) {
+      Haptics.selectionAsync();
+      showMenu(entry);
+    },
+    reply(entry) {
+      startReply(entry);
+      input.current?.focus();
+    },
+  };
+
+  function openDeal() {
+    const { deal, job } = conversation;
+    navigation.navigate(ROUTES[deal?.type ?? 'job'], { id: (deal ?? job).id });
+  }
+
+  return (
+    <FileHost {...useFileHost(id)}>
+      {conversation?.job && (
+        <DealStrip job={conversation.job} deal={conversation.deal} onPress={openDeal} />
+      )}
+      <View style={styles.body}>
+        <History ref={list} thread={thread} conversation={conversation} actions={actions} />
+        {conversation && (
+          <Footer
+            ref={input}
+            thread={thread}
+            conversation={conversation}
+            nameOf={actions.nameOf}
+            onSent={() => list.current?.goToEnd()}
+          />
+        )}
+      </View>
+      {menu && (
+        <MessageMenu
+          key={menu.chosen.id}
+          {...menu}
+          actions={actions}
+          onClose={() => setMenu({ ...menu, open: false })}
+        />
+      )}
+    </FileHost>
+  );
 }
+
+const styles = StyleSheet.create({
+  body: { flex: 1, overflow: 'hidden', borderTopWidth: 1, borderTopColor: colors.border },
+});

@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { size } from '../../styles/tokens';
+import { Avatar } from '../common/Avatar';
+import { Text } from '../common/Text';
+
+/** Who the conversation is with, in the header. */
+export function PeerTitle({ name, detail, typing }) {
+  return (
+    <View style={layout.row}>
+      <Avatar name={name} size={size.tile} />
+      <View style={layout.fill}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={{ textAlign: 'left' }}
+        >
+          {name}
+        </Text>
+        <Text
+          variant={typing ? 'tag' : 'caption'}
+          color={typing ? 'action' : 'muted'}
+          maxFontSizeMultiplier={1.3}
+        >
+          {typing ? 'typing…' : detail}
+        </Text>
+      </View>
+    </View>
+  );
+}

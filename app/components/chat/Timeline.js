@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import { useImperativeHandle, useRef } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { BetweenMessages, continues } from './Dividers';
+import { LatestButton } from './LatestButton';
+import { MessageRow } from './MessageRow';
+import { Scroller } from './Scroller';
+import { FirstDay, LastWord, MoreMessages } from './TimelineEnds';
+import { usePlace } from './usePlace';
+
+const FROM_BOTTOM = { startRenderingFromBottom: true };
+const SCREENS_AHEAD = 2;
+
+const keyOf = ({ id }) => id;
+
+// A row is reused only for its own kind, which has the same views inside.
+function kindOf({ attachment, file }) {
+  const attached = attachment ?? file;
+  if (!attached) return 'text';
+  return attached.width ? 'image' : 'file';
+}
+
+/** A conversation's messages. `ref` gets `goToEnd()`. */
+export function Timeline({ ref, timeline, unreadCount, actions }) {
+  const { entries, hasOlder, hasNewer, pagingError, firstUnreadId } = timeline;
+  const list = useRef(null);
+  const { away, litId, goToEnd, listProps } = usePlace(list, timeline, actions.markRead);
+  useImperativeHandle(ref, () => ({ goToEnd }));
+
+  const last = entries.at(-1);
+  const failed = Boolean(pagingError);
+
+  const renderItem = ({ item, index }) => (
+    <MessageRow
+      entry={item}
+      joined={continues(entries[index - 1], item)}
+      firstUnread={item.id === firstUnreadId}
+      lit={item.id === litId}
+      actions={actions}
+    />
+  );
+
+  function goToLatest() {
+    actions.jumpToLatest();
+    goToEnd();
+  }
+
+  return (
+    <View style={layout.fill}>
+      <FlashList
+        ref={list}
+        testID="timeline"
+        data={entries}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        renderScrollComponent={Scroller}
+        maintainVisibleContentPosition={FROM_BOTTOM}
+        keyboardShouldPersistTaps="handled"
+        ItemSeparatorComponent={BetweenMessages}
+        ListHeaderComponent={
+          hasOlder ? (
+            <MoreMessages which="earlier" failed={failed} onLoad={actions.loadOlder} />
+          ) : (
+            <FirstDay time={entries[0].sentAt} />
+          )
+        }
+        ListFooterComponent={
+          hasNewer ? (
+            <MoreMessages which="later" failed={failed} onLoad={actions.loadNewer} />
+          ) : (
+            <LastWord state={last.senderId === actions.userId && !last.deleted && last.state} />
+          )
+        }
+        onStartReached={actions.loadOlder}
+        onStartReachedThreshold={SCREENS_AHEAD}
+        onEndReached={actions.loadNewer}
+        onEndReachedThreshold={SCREENS_AHEAD}
+        {...listProps}
+      />
+      {away && <LatestButton count={unreadCount} onPress={goToLatest} />}
+    </View>
+  );
+}

@@ -1,0 +1,4 @@
+export const linkProps = (url) => ({
+  href: url,
+  hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' },
+});

@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { Timeline } from '../../../components/chat/Timeline';
+import { TimelineSkeleton } from '../../../components/chat/TimelineSkeleton';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { NotLoaded } from '../../../components/common/NotLoaded';
+import { useOnline } from '../../../hooks/useOnline';
+import { layout } from '../../../styles/layout';
+import { useStore } from '../../../utils/useStore';
+
+function Nothing({ timeline: { status, error, hasOlder, pagingError }, conversation, thread }) {
+  const online = useOnline();
+  if (status === 'ready' && !hasOlder && conversation) {
+    return (
+      <EmptyState
+        icon="chatbubbles-outline"
+        title="No messages yet"
+        text={conversation.canSend && `Say hello to ${conversation.peer.displayName}.`}
+      />
+    );
+  }
+  if (online && !error && !pagingError) return <TimelineSkeleton />;
+  const refetch = error ? thread.reload : thread.loadOlder;
+  return <NotLoaded query={{ error: error ?? pagingError, isPaused: !online, refetch }} />;
+}
+
+/** The messages, or why there are none to show. */
+export function History({ ref, thread, conversation, actions }) {
+  const timeline = useStore(thread.timeline);
+  if (timeline.entries.length === 0) {
+    return (
+      <View style={layout.fill}>
+        <Nothing timeline={timeline} conversation={conversation} thread={thread} />
+      </View>
+    );
+  }
+  return (
+    <Timeline
+      ref={ref}
+      // A new list opens in its place at once, where an old one would be seen to scroll there.
+      key={`${timeline.viewKey} ${timeline.firstUnreadId}`}
+      timeline={timeline}
+      unreadCount={conversation?.unreadCount}
+      actions={actions}
+    />
+  );
+}
