@@ -1,7 +1,7 @@
 import { FileCard } from './FileCard';
 import { useHost } from './FileHost';
 import { ImageAttachment } from './ImageAttachment';
-import { useStore } from './useStore';
+import { useStore } from '../../utils/useStore';
 
 /**
  * A file in a message or a proposal, inside a FileHost. While it is being sent, `upload` is a

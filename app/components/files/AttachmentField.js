@@ -5,7 +5,7 @@ import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { PhotoAccessSheet } from './PhotoAccessSheet';
 import { StagedFile } from './StagedFiles';
-import { useStore } from './useStore';
+import { useStore } from '../../utils/useStore';
 
 /** A form's optional file. `attachment` is from `useSingleAttachment`. */
 export function AttachmentField({ attachment: { staged, upload, cancel } }) {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { colors, size } from '../../styles/tokens';
 import { Icon } from '../common/Icon';
-import { useShownCopy } from './useStore';
+import { useShownCopy } from './useShownCopy';
 
 /** Fills its parent with a small picture of an image. The control around it carries the name. */
 export function Thumbnail({ file, copyOf }) {

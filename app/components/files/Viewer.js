@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size } from '../../styles/tokens';
 import { ToastHost } from '../common/ToastHost';
 import { Pager } from './Pager';
-import { useShownCopy } from './useStore';
+import { useShownCopy } from './useShownCopy';
 import { ViewerFooter, ViewerHeader } from './ViewerBars';
 import { isTall } from './wording';
 

@@ -8,7 +8,7 @@ import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { ProgressBar } from './Progress';
-import { useStore } from './useStore';
+import { useStore } from '../../utils/useStore';
 import { describeTransfer, HAND_OFFS } from './wording';
 
 export function ViewerHeader({ file, place, handOffs, onHandOff, onClose }) {
