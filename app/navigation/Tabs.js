@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ROUTES } from '../constants/routes';
 import { useSession } from '../context/session';
+import { useUnreadTotal } from '../hooks/chat';
 import { usePendingCount } from '../hooks/invitations';
 import { withHeader } from './AppHeader';
 import { guardScreen } from './guardScreen';
@@ -10,7 +11,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator();
 
 function CountedTabBar(props) {
-  const counts = { [ROUTES.jobs]: usePendingCount() };
+  const counts = { [ROUTES.jobs]: usePendingCount(), [ROUTES.messages]: useUnreadTotal() };
   return <TabBar {...props} counts={counts} />;
 }
 

@@ -15,7 +15,10 @@ async function chatAboutJob(market) {
   return { job, ...(await startChat(market, { client, jobId: job.id })) };
 }
 
-test('Acceptance check 8: a message appears on the other phone within 3 seconds', async ({ open, market }) => {
+test('Acceptance check 8: a message appears on the other phone within 3 seconds', async ({
+  open,
+  market,
+}) => {
   const { id, client, freelancer } = await startChat(market);
   const daniel = await openChat(open, client, id);
   const ama = await openChat(open, freelancer, id);
@@ -39,7 +42,10 @@ test('Acceptance check 8: a message appears on the other phone within 3 seconds'
   ]);
 });
 
-test('days, groups, files, quotes and awkward text all fit a small phone', async ({ open, market }) => {
+test('days, groups, files, quotes and awkward text all fit a small phone', async ({
+  open,
+  market,
+}) => {
   const { id, job, client, freelancer } = await chatAboutJob(market);
   await invite(client, job, freelancer);
   market.clock.advance(-DAY);
@@ -61,7 +67,9 @@ test('days, groups, files, quotes and awkward text all fit a small phone', async
   await ama.page.setViewportSize({ width: 320, height: 720 });
   await client.say('Donaudampfschifffahrtsgesellschaftskapitän'.repeat(2));
   await client.say('مرحبا، هل يمكنك إرسال الملفات النهائية قبل يوم الجمعة؟');
-  await client.say('<b>not bold</b> javascript:alert(1) example.com (https://example.com/a_(b)?c=1).');
+  await client.say(
+    '<b>not bold</b> javascript:alert(1) example.com (https://example.com/a_(b)?c=1).',
+  );
   await ama.say('👍🏽🎉');
   await ama.inView('🎉');
   await ama.inspect('conversation-awkward');
@@ -74,7 +82,10 @@ test('days, groups, files, quotes and awkward text all fit a small phone', async
   expect(x + width).toBeLessThan(320);
 });
 
-test('Enter sends, Shift+Enter breaks the line, and a refused text stays', async ({ open, market }) => {
+test('Enter sends, Shift+Enter breaks the line, and a refused text stays', async ({
+  open,
+  market,
+}) => {
   const { id, client } = await startChat(market);
   const daniel = await openChat(open, client, id);
   const { composer } = daniel;
@@ -101,7 +112,10 @@ test('Enter sends, Shift+Enter breaks the line, and a refused text stays', async
   expect((await client.history()).items.map(({ body }) => body)).toEqual(['Two\nlines']);
 });
 
-test('a message is answered by its menu, a long press or a swipe, and can be copied', async ({ open, market }) => {
+test('a message is answered by its menu, a long press or a swipe, and can be copied', async ({
+  open,
+  market,
+}) => {
   const { id, client, freelancer } = await startChat(market);
   await client.say('Which typeface?');
   await client.say('And which colour?');
@@ -136,7 +150,10 @@ test('a message is answered by its menu, a long press or a swipe, and can be cop
   expect(await clipboardOf(ama)).toBe('And which colour?');
 });
 
-test('deleting for both removes the text, its quotes and a reply in the making', async ({ open, market }) => {
+test('deleting for both removes the text, its quotes and a reply in the making', async ({
+  open,
+  market,
+}) => {
   const { id, client, freelancer } = await startChat(market);
   market.clock.advance(-HOUR - MINUTE);
   await client.say('Too old to take back');
@@ -180,7 +197,10 @@ test('the deal strip follows the deal, and opens it', async ({ open, market }) =
   await expect(ama.page).toHaveURL(new RegExp(`contracts/${contract.id}`));
 });
 
-test('a block closes both sides, keeps the draft, allows a report and can be undone', async ({ open, market }) => {
+test('a block closes both sides, keeps the draft, allows a report and can be undone', async ({
+  open,
+  market,
+}) => {
   const { id, client, freelancer } = await startChat(market);
   await client.say('Pay me outside the app');
   const daniel = await openChat(open, client, id, CLIPBOARD);
@@ -215,7 +235,10 @@ test('a block closes both sides, keeps the draft, allows a report and can be und
   await ama.inView('Hello?');
 });
 
-test('a conversation with a deleted account can be read, and says why it is closed', async ({ open, market }) => {
+test('a conversation with a deleted account can be read, and says why it is closed', async ({
+  open,
+  market,
+}) => {
   const { id, client, freelancer } = await startChat(market);
   await client.say('Goodbye');
   const ama = await openChat(open, freelancer, id);

@@ -26,13 +26,13 @@ const TONES = {
 };
 
 /** The job that a conversation is about, and where the `deal` on it stands if there is one. */
-export function DealStrip({ job, deal, onPress }) {
+export function DealStrip({ job, deal, onOpen }) {
   const standing = deal && `${DEALS[deal.type]} ${deal.status}`;
   return (
     <Tap
       label={`${job.title}, ${standing ?? 'view job'}`}
       style={[layout.row, styles.strip]}
-      onPress={onPress}
+      onPress={() => onOpen(deal ?? { type: 'job', id: job.id })}
     >
       <Icon name="briefcase-outline" size={size.iconSmall} color="brand" />
       <Text variant="label" color="brand" numberOfLines={1} style={layout.fill}>

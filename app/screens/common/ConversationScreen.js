@@ -53,15 +53,12 @@ export function ConversationScreen({ navigation, route: { params } }) {
     },
   };
 
-  function openDeal() {
-    const { deal, job } = conversation;
-    navigation.navigate(ROUTES[deal?.type ?? 'job'], { id: (deal ?? job).id });
-  }
+  const openSubject = (subject) => navigation.navigate(ROUTES[subject.type], { id: subject.id });
 
   return (
     <FileHost {...useFileHost(id)}>
       {conversation?.job && (
-        <DealStrip job={conversation.job} deal={conversation.deal} onPress={openDeal} />
+        <DealStrip job={conversation.job} deal={conversation.deal} onOpen={openSubject} />
       )}
       <View style={styles.body}>
         <History ref={list} thread={thread} conversation={conversation} actions={actions} />

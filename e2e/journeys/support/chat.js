@@ -23,13 +23,16 @@ export function withChat(phone) {
 
     /** The bubbles' words from top to bottom. Rows are reused, so the page's order is not this. */
     bubbles: () =>
-      timeline.getByTestId('bubble').evaluateAll((all) =>
-        all
-          .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-          .map((element) => element.innerText.split('\n')[0]),
-      ),
+      timeline
+        .getByTestId('bubble')
+        .evaluateAll((all) =>
+          all
+            .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+            .map((element) => element.innerText.split('\n')[0]),
+        ),
 
-    scrollBy: (distance) => timeline.evaluate((list, top) => void (list.scrollTop += top), distance),
+    scrollBy: (distance) =>
+      timeline.evaluate((list, top) => void (list.scrollTop += top), distance),
 
     async say(text) {
       await composer.fill(text);

@@ -25,15 +25,13 @@ function Title({ name, peerTyping }) {
   return <PeerTitle name={name} detail={PEER_OF[role]} typing={useStore(peerTyping)} />;
 }
 
-function Menu({ thread }) {
-  const { id, peer, jobId, closedReason } = useStore(thread.conversation) ?? {};
+function Menu({ thread, conversation: { id, peer, jobId, closedReason } }) {
   const navigation = useNavigation();
   const { role } = useSession();
   const [open, setOpen] = useState(false);
   const [confirm, dialog] = useConfirm();
   const block = useBlock();
   const unblock = useUnblock();
-  if (!id) return null;
 
   async function askAndBlock() {
     if (await confirm(blockQuestion(peer.displayName))) block.run(peer.id, thread.reload);
@@ -86,6 +84,11 @@ function Menu({ thread }) {
   );
 }
 
+function LiveMenu({ thread }) {
+  const conversation = useStore(thread.conversation);
+  return conversation && <Menu thread={thread} conversation={conversation} />;
+}
+
 /** Puts the other person, and the conversation's menu, in the screen's header. */
 export function usePeerHeader(thread, name) {
   const navigation = useNavigation();
@@ -94,7 +97,7 @@ export function usePeerHeader(thread, name) {
     navigation.setOptions({
       title: name,
       headerTitle: () => <Title name={name} peerTyping={thread.peerTyping} />,
-      headerRight: () => <Menu thread={thread} />,
+      headerRight: () => <LiveMenu thread={thread} />,
       // A swipe on a message answers it, so on iOS only the edge goes back.
       fullScreenGestureEnabled: false,
     });
