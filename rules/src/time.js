@@ -13,3 +13,6 @@ export function formatDay(date) {
   const [year, month, day] = date.split('-').map(Number);
   return `${day} ${MONTHS[month - 1]} ${year}`;
 }
+
+/** Whether the calendar day `date` is over in every time zone. The last is 12 hours behind UTC. */
+export const hasPassedEverywhere = (date, now) => Date.parse(date) + DAY + 12 * HOUR <= now;

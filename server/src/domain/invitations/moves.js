@@ -1,7 +1,11 @@
-import { barToInviting, INVITATION_LIFETIME } from '@freelancer-client-work/rules';
+import {
+  barToInviting,
+  hasPassedEverywhere,
+  INVITATION_LIFETIME,
+} from '@freelancer-client-work/rules';
 import { transact } from '../../db/transaction.js';
 import { changeDealings, createDealing, findOwn, moveDealing, presentOne } from '../dealings.js';
-import { conflict } from '../errors.js';
+import { conflict, invalid } from '../errors.js';
 import { lockOwnJob } from '../jobs/records.js';
 import { invitationNotices } from '../notifications/notices.js';
 import { lockPair, refuseIfBlocked } from '../people.js';
@@ -46,6 +50,9 @@ export const moveInvitation = (ctx, user, id, move, form) =>
   moveDealing(ctx, INVITATIONS, user, id, move, {
     changes: form && { ...form, counterAmount: storedAmount(form.counterAmount) },
     async effect(tx, row) {
+      if (row.availableFrom && hasPassedEverywhere(row.availableFrom, tx.now)) {
+        throw invalid({ availableFrom: 'Pick a day from today on.' });
+      }
       if (user.role === 'freelancer') await markSeen(tx, id);
       await invitationNotices[move](tx, [row]);
     },

@@ -5,6 +5,7 @@ import {
   LIVE_INVITATION,
 } from '@freelancer-client-work/rules';
 import { listDealings } from '../dealings.js';
+import { blockedWith } from '../people.js';
 import { standingsOf } from '../standing.js';
 import { isoTime, wireAmount } from '../wire.js';
 
@@ -27,23 +28,43 @@ async function clientFacts({ db }, ids) {
   return new Map(rows.map((row) => [row.id, { ...row, createdAt: isoTime(row.createdAt) }]));
 }
 
+/** For each of a client's invitations, whether it is that person's latest and a new one is allowed. */
+async function renewable(ctx, rows, client, now) {
+  const { db } = ctx;
+  const standings = await standingsOf(ctx, rows);
+  const reachable = await db
+    .selectFrom('users')
+    .select('id')
+    .where(
+      'id',
+      'in',
+      rows.map(({ freelancerId }) => freelancerId),
+    )
+    .where('deletedAt', 'is', null)
+    .where('id', 'not in', blockedWith(db, client.id))
+    .execute();
+  return rows.map(
+    ({ id, freelancerId, job }, i) =>
+      standings[i].invitation.id === id &&
+      reachable.some((person) => person.id === freelancerId) &&
+      !barToInviting({ ...standings[i], job }, now),
+  );
+}
+
 async function present(ctx, rows, user) {
   const now = ctx.clock.now();
   const facts = await clientFacts(
     ctx,
     rows.map(({ clientId }) => clientId),
   );
-  const standings = user.role === 'client' ? await standingsOf(ctx, rows) : [];
+  const again = user.role === 'client' ? await renewable(ctx, rows, user, now) : [];
   return rows.map((row, i) => ({
     ...row,
     client: { ...row.client, ...facts.get(row.clientId) },
     status: wireStatus(invitationState(row, now)),
     amount: wireAmount(row.amount),
     counterAmount: wireAmount(row.counterAmount),
-    canInviteAgain:
-      standings[i]?.invitation.id === row.id &&
-      !['blocked', 'deleted'].includes(row.closedBecause) &&
-      !barToInviting({ ...standings[i], job: row.job }, now),
+    canInviteAgain: again[i] ?? false,
     seenAt: isoTime(row.seenAt),
     expiresAt: isoTime(row.expiresAt),
     createdAt: isoTime(row.createdAt),
