@@ -31,7 +31,12 @@ export const text = (label, length) => verbatimText(label, length).trim();
 
 /** A field that may be left blank, which makes it `null`. Left out, it stays left out. */
 export const optional = (field) =>
-  z.preprocess((value) => (value?.trim?.() === '' ? null : value), field.nullable()).optional();
+  z
+    .preprocess(
+      (value) => (typeof value === 'string' && !value.trim() ? null : value),
+      field.nullable(),
+    )
+    .optional();
 
 export const amount = (label, { min = '0.01' } = {}) =>
   z

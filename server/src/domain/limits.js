@@ -30,7 +30,11 @@ export function createLimits({ rateLimits }) {
       if (!rateLimits) return;
       await limiters[name].consume(key).catch(({ msBeforeNext }) => {
         const retryAfter = Math.max(1, Math.ceil(msBeforeNext / 1000));
-        const message = `Too many ${RATES[name].what}. Try again in ${plural(retryAfter, 'second')}.`;
+        const wait =
+          retryAfter > 60
+            ? plural(Math.ceil(retryAfter / 60), 'minute')
+            : plural(retryAfter, 'second');
+        const message = `Too many ${RATES[name].what}. Try again in ${wait}.`;
         throw new Refusal('rate_limited', message, { retryAfter });
       });
     },

@@ -115,7 +115,7 @@ export const ROUTE_CALLS = {
   'POST /messages/:id/report': call(PARTIES, 'message', { reason: 'Rude' }),
   'GET /blocks': call(MEMBERS),
   'PUT /blocks/:userId': call(CLIENTS, 'spare'),
-  'DELETE /blocks/:userId': call(CLIENTS, 'spare'),
+  'DELETE /blocks/:userId': call(MEMBERS, 'spare'),
 
   'POST /attachments': call(MEMBERS, null, () => fileForm('notes.txt', 'Notes')),
   'GET /attachments/:id': call(PARTIES, 'brief'),
