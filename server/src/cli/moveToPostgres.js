@@ -1,5 +1,6 @@
 import Database from 'better-sqlite3';
 import { sql } from 'kysely';
+import { postgresText } from '../db/postgresText.js';
 import { requireSqliteFile, withDatabase } from './database.js';
 
 const ROWS_PER_INSERT = 1000;
@@ -27,16 +28,17 @@ const tablesOf = (source) =>
     .all();
 
 /** A text index keeps no text, but it can list each row's tokens. */
-function rowsOf(source, { name, isTextIndex }) {
-  if (!isTextIndex) return source.prepare(`select * from "${name}"`).iterate();
+function* rowsOf(source, { name, isTextIndex }) {
+  if (!isTextIndex) return yield* source.prepare(`select * from "${name}"`).iterate();
   source.exec(
     `create virtual table temp."${name}Tokens" using fts5vocab(main, "${name}", instance)`,
   );
-  return source
-    .prepare(
-      `select doc as rowid, group_concat(term, ' ') as words from "${name}Tokens" group by doc`,
-    )
-    .iterate();
+  const documents = source.prepare(
+    `select doc, group_concat(term, ' ') as tokens from "${name}Tokens" group by doc`,
+  );
+  for (const { doc, tokens } of documents.iterate()) {
+    yield { rowid: doc, words: postgresText.textDocument(tokens.split(' ')) };
+  }
 }
 
 async function copyTable(source, db, table) {

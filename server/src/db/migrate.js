@@ -50,7 +50,7 @@ function tools(db, engine) {
     records,
     index,
     createDealings,
-    createTextIndex: (name) => engine.createTextIndex(db, name),
+    createTextIndex: (name, options) => engine.createTextIndex(db, name, options),
   };
 }
 

@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { postgresText } from './postgresText.js';
 
 const { INT8, NUMERIC } = pg.types.builtins;
 const DEADLOCK = '40P01';
@@ -60,16 +61,5 @@ const engine = {
     return sql`(select * from json_to_recordset(${json}) as record(${sql.join(columns)}))`;
   },
 
-  async createTextIndex(db, name) {
-    await db.schema
-      .createTable(name)
-      .addColumn('rowid', 'bigint', (column) => column.primaryKey())
-      .addColumn('words', sql`tsvector`, (column) => column.notNull())
-      .execute();
-    await db.schema.createIndex(`${name}Words`).on(name).using('gin').column('words').execute();
-  },
-  // Text cast to tsvector or tsquery skips PostgreSQL's own parser.
-  textQuery: (terms) =>
-    terms.map(({ token, whole }) => `'${token}'${whole ? '' : ':*'}`).join(' & '),
-  textMatches: (name, query) => sql`${sql.table(name)}.words @@ ${query}::tsquery`,
+  ...postgresText,
 };

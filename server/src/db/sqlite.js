@@ -9,6 +9,7 @@ import {
   SqliteDriver,
   SqliteQueryCompiler,
 } from 'kysely';
+import { sqliteText } from './sqliteText.js';
 
 const PRAGMAS = [
   'journal_mode = WAL',
@@ -83,10 +84,5 @@ const engine = {
     return sql`(select ${sql.join(columns)} from jsonb_each(${json}))`;
   },
 
-  createTextIndex: (db, name) =>
-    sql`create virtual table ${sql.table(name)} using fts5(
-      words, content='', contentless_delete=1, detail=none, prefix='1 2 3', tokenize='ascii'
-    )`.execute(db),
-  textQuery: (terms) => terms.map(({ token, whole }) => `"${token}"${whole ? '' : '*'}`).join(' '),
-  textMatches: (name, query) => sql`${sql.table(name)} match ${query}`,
+  ...sqliteText,
 };

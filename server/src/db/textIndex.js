@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { documentTokens, queryTerms, tag } from './tokens.js';
 
 /**
@@ -6,13 +7,13 @@ import { documentTokens, queryTerms, tag } from './tokens.js';
  * Tags are exact values that a search can require, such as `skill:figma`.
  */
 export const textIndex = (name) => ({
-  add: ({ db }, documents) =>
+  add: ({ db, engine }, documents) =>
     db
       .insertInto(name)
       .values(
         documents.map(({ n, text, tags = [] }) => ({
           rowid: n,
-          words: [...documentTokens(text), ...tags.map(tag)].join(' '),
+          words: engine.textDocument([...documentTokens(text), ...tags.map(tag)]),
         })),
       )
       .execute(),
@@ -20,7 +21,7 @@ export const textIndex = (name) => ({
   /** `numbers` is a list or a subquery. */
   remove: ({ db }, numbers) => db.deleteFrom(name).where('rowid', 'in', numbers).execute(),
 
-  /** The value for `matching`, or null when nothing can match: the text has no word in it. */
+  /** The value for `matching` and `newest`, or null when nothing can match: the text has no word in it. */
   query({ engine }, text, tags = []) {
     const terms = text ? queryTerms(text) : [];
     if (text && terms.length === 0) return null;
@@ -31,4 +32,11 @@ export const textIndex = (name) => ({
   },
 
   matching: (db, engine, query) => db.selectFrom(name).where(engine.textMatches(name, query)),
+
+  /**
+   * A subquery of the `rowid` of the newest matches, `rows` at most, all below `before`.
+   * `keep(rowid)` may give a subquery of one value, which must then be true.
+   */
+  newest: (engine, { query, before, keep = () => sql`true`, rows }) =>
+    engine.newestMatches(name, { query, before: before ?? Number.MAX_SAFE_INTEGER, keep, rows }),
 });

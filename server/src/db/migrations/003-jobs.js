@@ -11,7 +11,6 @@ export async function up({
   await records('jobs')
     .addColumn('clientId', ID, belongsTo('users'))
     .addColumn('title', 'text', required)
-    .addColumn('description', 'text', required)
     .addColumn('skills', 'text', required)
     .addColumn('budgetType', 'text', required)
     .addColumn('budget', 'bigint', required)
@@ -19,10 +18,12 @@ export async function up({
     .addColumn('singleHire', 'integer', required)
     .addColumn('status', 'text', startsAt('open'))
     .addColumn('deletedAt', 'bigint')
+    // Last, so that SQLite need not read past a long one to filter on the others.
+    .addColumn('description', 'text', required)
     .execute();
   await index('jobs', ['status', 'n', 'budgetType', 'budget']).execute();
   await index('jobs', ['clientId', 'n']).execute();
-  await createTextIndex('jobSearch');
+  await createTextIndex('jobSearch', { prefixes: 12 });
 
   // New jobs whose alerts are still going out, and the last freelancer who has had one.
   await table('jobAlerts')

@@ -62,6 +62,11 @@ async function eraseJobs(tx, user) {
   await own(tx.db.updateTable('jobs'))
     .set({ description: '', skills: '[]', budget: 0, status: 'closed', deletedAt: tx.now })
     .execute();
+  // A batch of alerts may have gone out before the jobs were locked.
+  await tx.db
+    .deleteFrom('notifications')
+    .where((eb) => eb.and({ actorId: user.id, type: 'new_job' }))
+    .execute();
 }
 
 export async function deleteAccount(ctx, user, { password }) {

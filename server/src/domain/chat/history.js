@@ -55,12 +55,7 @@ export async function searchMessages(ctx, user, { q, cursor, limit }) {
   const { db, engine } = ctx;
   const query = q && messageSearch.query(ctx, q, [user.id]);
   if (!query) return page([], limit);
-  const hits = messageSearch
-    .matching(db, engine, query)
-    .select('rowid')
-    .$if(cursor, (select) => select.where('rowid', '<', cursor[0]))
-    .orderBy('rowid', 'desc')
-    .limit(limit + 1);
+  const hits = messageSearch.newest(engine, { query, before: cursor?.[0], rows: limit + 1 });
   const rows = await db
     .selectFrom('messages')
     .selectAll()

@@ -58,20 +58,25 @@ function overlapping({ db, engine }, { wanted, words, filtered, hidden, cursor, 
 
 /** Everyone else, newest first. */
 function others({ db, engine }, { wanted, words, hidden, cursor: [overlap, n], rows }) {
-  const shared = db
-    .selectFrom('freelancerSkills')
-    .select('userN')
-    .whereRef('userN', '=', 'freelancerSearch.rowid')
-    .where('skill', 'in', wanted);
-  return index
-    .matching(db, engine, words)
-    .innerJoin('users', 'users.n', 'freelancerSearch.rowid')
+  const shared = (userN) =>
+    db
+      .selectFrom('freelancerSkills')
+      .select('userN')
+      .where('userN', '=', userN)
+      .where('skill', 'in', wanted);
+  const keep = (userN) =>
+    db.selectNoFrom((eb) => {
+      const visible = eb(userN, 'not in', hidden);
+      return (wanted.length > 0 ? visible.and(eb.not(eb.exists(shared(userN)))) : visible).as(
+        'kept',
+      );
+    });
+  const before = overlap === 0 ? n : null;
+  return db
+    .selectFrom('users')
     .select(PROFILE_COLUMNS)
-    .where('users.n', 'not in', hidden)
-    .$if(wanted.length > 0, (query) => query.where((eb) => eb.not(eb.exists(shared))))
-    .$if(overlap === 0, (query) => query.where('freelancerSearch.rowid', '<', n))
-    .orderBy('freelancerSearch.rowid', 'desc')
-    .limit(rows)
+    .where('n', 'in', index.newest(engine, { query: words, before, rows, keep }))
+    .orderBy('n', 'desc')
     .execute();
 }
 

@@ -6,19 +6,31 @@ import { tellOfNewJob } from '../notifications/notices.js';
 import { blockedWith } from '../people.js';
 import { jobsById, lockJob } from './records.js';
 
-const PER_BATCH = 200;
+const PER_BATCH = 100;
 
-const listeners = (db, skills) =>
-  db
-    .selectFrom('freelancerSkills')
-    .select('userN')
-    .where('alerts', '=', 1)
-    .where('skill', 'in', skills.map(skillKey));
+const listeners = (db) => db.selectFrom('freelancerSkills').select('userN').where('alerts', '=', 1);
 
 export async function queueAlerts(tx, jobId, skills) {
-  if (await listeners(tx.db, skills).limit(1).executeTakeFirst()) {
+  const anyone = listeners(tx.db).where('skill', 'in', skills.map(skillKey)).limit(1);
+  if (await anyone.executeTakeFirst()) {
     await tx.db.insertInto('jobAlerts').values({ jobId }).execute();
   }
+}
+
+/** Each skill gives one batch at most, so the cost does not grow with the people still waiting. */
+function nextListeners({ db }, skills, after) {
+  const withSkill = (skill) =>
+    listeners(db)
+      .where('skill', '=', skillKey(skill))
+      .where('userN', '>', after)
+      .orderBy('userN')
+      .limit(PER_BATCH);
+  return skills
+    .map((skill) => db.selectFrom(withSkill(skill).as('some')).select('userN'))
+    .reduce((all, some) => all.union(some))
+    .orderBy('userN')
+    .limit(PER_BATCH)
+    .execute();
 }
 
 async function sendBatch(tx, jobId) {
@@ -30,15 +42,7 @@ async function sendBatch(tx, jobId) {
     .executeTakeFirst();
   if (!queued) return;
   const job = (await jobsById(tx, [jobId])).get(jobId);
-  const batch =
-    job?.status === 'open'
-      ? await listeners(tx.db, job.skills)
-          .distinct()
-          .where('userN', '>', queued.lastUserN)
-          .orderBy('userN')
-          .limit(PER_BATCH)
-          .execute()
-      : [];
+  const batch = job?.status === 'open' ? await nextListeners(tx, job.skills, queued.lastUserN) : [];
   if (batch.length === 0) return tx.db.deleteFrom('jobAlerts').where('jobId', '=', jobId).execute();
 
   const people = await tx.db

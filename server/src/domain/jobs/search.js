@@ -1,15 +1,17 @@
-import { skillKey, toHundredths } from '@freelancer-client-work/rules';
+import { skillKey } from '@freelancer-client-work/rules';
 import { prepared } from '../../db/prepared.js';
 import { textIndex } from '../../db/textIndex.js';
 import { blockedWith } from '../people.js';
-import { page } from '../wire.js';
+import { page, storedAmount } from '../wire.js';
 import { presentJob } from './records.js';
 
 const ROW_DESCRIPTION = 240;
-const NOTHING = { items: [], nextCursor: null };
 
 /** Holds the open jobs only. */
 export const jobIndex = textIndex('jobSearch');
+
+const typeTag = (budgetType) => `type:${budgetType}`;
+const skillTag = (skill) => `skill:${skillKey(skill)}`;
 
 // A job is tagged with each power of two that its budget reaches, so that a search with a high
 // minimum skips the cheaper jobs inside the index.
@@ -19,64 +21,65 @@ const LOWEST_STEP = 10;
 
 export function indexJob(tx, job) {
   const skills = JSON.parse(job.skills);
-  const tags = [`type:${job.budgetType}`, ...skills.map((skill) => `skill:${skillKey(skill)}`)];
+  const tags = [typeTag(job.budgetType), ...skills.map(skillTag)];
   for (let step = LOWEST_STEP; step <= budgetStep(job.budget); step++) tags.push(budgetTag(step));
   return jobIndex.add(tx, [
     { n: job.n, text: [job.title, job.description, ...skills].join(' '), tags },
   ]);
 }
 
+const ROW_COLUMNS =
+  'n id clientId title skills budgetType budget currency singleHire status createdAt'
+    .split(' ')
+    .map((name) => `jobs.${name}`);
+
 const openJobs = prepared((db, $, engine) => {
-  const order = $.words ? 'jobSearch.rowid' : 'jobs.n';
-  const jobs = $.words
-    ? jobIndex.matching(db, engine, $.words).innerJoin('jobs', 'jobs.n', 'jobSearch.rowid')
-    : db.selectFrom('jobs').where('jobs.status', '=', 'open');
-  return jobs
+  const wanted = (eb) =>
+    eb.and(
+      [
+        eb('jobs.clientId', 'not in', blockedWith(db, $.userId)),
+        $.budgetType && eb('jobs.budgetType', '=', $.budgetType),
+        $.minBudget && eb('jobs.budget', '>=', $.minBudget),
+      ].filter(Boolean),
+    );
+  const rows = db
+    .selectFrom('jobs')
     .innerJoin('users as client', 'client.id', 'jobs.clientId')
     .select((eb) => [
-      ...[
-        'n',
-        'id',
-        'clientId',
-        'title',
-        'skills',
-        'budgetType',
-        'budget',
-        'currency',
-        'singleHire',
-        'status',
-        'createdAt',
-      ].map((name) => `jobs.${name}`),
+      ...ROW_COLUMNS,
       eb.fn('substr', ['jobs.description', eb.lit(1), eb.lit(ROW_DESCRIPTION)]).as('description'),
       'client.displayName as clientName',
     ])
-    .where('jobs.clientId', 'not in', blockedWith(db, $.userId))
-    .$if($.budgetType, (query) => query.where('jobs.budgetType', '=', $.budgetType))
-    .$if($.minBudget, (query) => query.where('jobs.budget', '>=', $.minBudget))
-    .$if($.before, (query) => query.where(order, '<', $.before))
-    .orderBy(order, 'desc')
+    .orderBy('jobs.n', 'desc');
+
+  if ($.query) {
+    const keep = (n) =>
+      db
+        .selectFrom('jobs')
+        .select((eb) => eb.parens(wanted(eb)).as('wanted'))
+        .where('n', '=', n);
+    const found = jobIndex.newest(engine, { query: $.query, before: $.before, rows: $.rows, keep });
+    return rows.where('jobs.n', 'in', found);
+  }
+  return rows
+    .where('jobs.status', '=', 'open')
+    .where(wanted)
+    .$if($.before, (query) => query.where('jobs.n', '<', $.before))
     .limit($.rows);
 });
 
-export async function searchJobs(
-  ctx,
-  user,
-  { q, skill, budgetType, minBudget: typed, cursor, limit },
-) {
-  const minBudget = typed && toHundredths(typed);
-  let words;
-  if (q || skill) {
-    const tags = [
-      skill && `skill:${skillKey(skill)}`,
-      budgetType && `type:${budgetType}`,
-      budgetStep(minBudget) >= LOWEST_STEP && budgetTag(budgetStep(minBudget)),
-    ];
-    words = jobIndex.query(ctx, q, tags.filter(Boolean));
-    if (!words) return NOTHING;
+export async function searchJobs(ctx, user, { q, skill, budgetType, cursor, limit, ...filters }) {
+  const minBudget = storedAmount(filters.minBudget);
+  const step = budgetStep(minBudget);
+  const tags = [skill && skillTag(skill), step >= LOWEST_STEP && budgetTag(step)].filter(Boolean);
+  let query;
+  if (q || tags.length > 0) {
+    query = jobIndex.query(ctx, q, budgetType ? [...tags, typeTag(budgetType)] : tags);
+    if (!query) return page([], limit);
   }
   const rows = await openJobs(ctx, {
     userId: user.id,
-    words,
+    query,
     budgetType,
     minBudget,
     before: cursor?.[0],
