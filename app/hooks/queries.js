@@ -8,6 +8,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import * as Haptics from 'expo-haptics';
 import { refreshDeals } from '../services/liveUpdates';
 import { toast } from '../utils/toast';
 
@@ -68,6 +69,7 @@ export function useAction(resource, call) {
   const { mutateAsync, isPending, variables } = useMutation({
     mutationFn: (input) => call(input),
     onSuccess(record) {
+      Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
       if (!record?.id) return;
       queryClient.setQueryData(
         recordKey(resource, record.id),

@@ -3,9 +3,10 @@ import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useSession } from '../context/session';
 import { useMe } from '../hooks/account';
 import { useInbox, useMarkRead } from '../hooks/notifications';
+import { useOnline } from '../hooks/useOnline';
 import { deviceAlerts } from '../services/push/deviceAlerts';
 import { destinationOf, notificationIcon } from '../utils/notifications';
-import { hideToast, toast } from '../utils/toast';
+import { hideToast, hideToastAbout, toast } from '../utils/toast';
 
 const isInFront = () => focusManager.isFocused();
 
@@ -13,6 +14,7 @@ const isInFront = () => focusManager.isFocused();
 function useReadOnArrival(subjectId) {
   const { mutate: markRead } = useMarkRead();
   const inFront = useSyncExternalStore(focusManager.subscribe, isInFront);
+  const online = useOnline();
   // A conversation's row is read when its messages are.
   const unread = useInbox()
     ?.items.filter(({ read, refId, type }) => !read && refId === subjectId && type !== 'message')
@@ -20,8 +22,8 @@ function useReadOnArrival(subjectId) {
     .join();
 
   useEffect(() => {
-    if (unread && inFront) markRead(unread.split(','));
-  }, [unread, inFront, markRead]);
+    if (unread && inFront && online) markRead(unread.split(','));
+  }, [unread, inFront, online, markRead]);
 }
 
 /** Shows what the PushService raises: as a banner, or as the system's alert if the app is behind. */
@@ -32,6 +34,7 @@ export function Alerts({ navigation }) {
     () => navigation.getCurrentRoute()?.params?.id,
   );
   useReadOnArrival(subjectId);
+  useEffect(() => hideToastAbout(subjectId), [subjectId]);
   // The PushService reads the alert switches from the account, so it is kept fresh.
   useMe();
 
@@ -45,6 +48,7 @@ export function Alerts({ navigation }) {
     // The subject's own screen already shows the news.
     if (subjectId && notification.refId === subjectId) return;
     toast.notice(notification.title, {
+      about: notification.refId,
       detail: notification.body,
       icon: notificationIcon(notification),
       onPress: () => open(notification),

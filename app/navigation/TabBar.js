@@ -16,13 +16,11 @@ function Tab({ title, icon, count, selected, onPress }) {
       style={[layout.centred, styles.tab]}
       onPress={onPress}
     >
-      <View>
-        <Icon name={selected ? icon : `${icon}-outline`} size={size.iconLarge} color={color} />
-        <CountBadge count={count} style={styles.count} />
-      </View>
+      <Icon name={selected ? icon : `${icon}-outline`} size={size.iconLarge} color={color} />
       <Text variant="tab" color={color} maxFontSizeMultiplier={1.1}>
         {title}
       </Text>
+      <CountBadge count={count} style={styles.count} />
     </Tap>
   );
 }
@@ -58,5 +56,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   tab: { flex: 1, minHeight: size.tabBar, gap: space.xxs },
-  count: { position: 'absolute', top: -space.xs, left: space.lg },
+  count: { position: 'absolute', top: space.xs, left: '50%', marginLeft: space.xs },
 });

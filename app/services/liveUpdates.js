@@ -6,9 +6,24 @@ const GATHER = 30;
 // A move on any of these can alter the others: a hire changes a job, a proposal and an invitation.
 const DEALS = ['job', 'freelancer', 'invitation', 'proposal', 'offer', 'contract', 'milestone'];
 
+/**
+ * Marks queries stale after news. The library lets a first load, or a covered screen's, run on
+ * and calls its answer fresh though it may predate the news, so those are marked again afterwards.
+ */
+export function markStale(queryClient, filters) {
+  for (const query of queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })) {
+    if (query.state.data !== undefined && query.isActive()) continue;
+    const again = () => queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
+    query.promise.then(again, () => {});
+  }
+  return queryClient.invalidateQueries(filters);
+}
+
 /** Marks them all stale, with one `other` resource. Only what is on screen is fetched at once. */
 export const refreshDeals = (queryClient, other) =>
-  queryClient.invalidateQueries({
+  markStale(queryClient, {
     predicate: ({ queryKey: [resource] }) => resource === other || DEALS.includes(resource),
   });
 
@@ -24,6 +39,5 @@ export function followChanges({ socket, queryClient }) {
   });
 
   // Nothing was heard while the socket was down.
-  for (const event of ['connect', EVENTS.resync])
-    socket.on(event, () => queryClient.invalidateQueries());
+  for (const event of ['connect', EVENTS.resync]) socket.on(event, () => markStale(queryClient));
 }

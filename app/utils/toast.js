@@ -5,9 +5,9 @@ const SHOWN_FOR = { success: 3000, notice: 5000, error: 6000 };
 
 let current = null;
 
-function show(type, text, { detail, icon, onPress } = {}) {
+function show(type, text, { detail, icon, onPress, about } = {}) {
   const toast = { type, text1: text, text2: detail, props: { icon, onPress } };
-  current = { toast, until: Date.now() + SHOWN_FOR[type] };
+  current = { toast, about, until: Date.now() + SHOWN_FOR[type] };
   resumeToast();
   AccessibilityInfo.announceForAccessibility([text, detail].filter(Boolean).join('. '));
 }
@@ -23,10 +23,14 @@ export function hideToast() {
   Toast.hide();
 }
 
+export function hideToastAbout(id) {
+  if (id && current?.about === id) hideToast();
+}
+
 export const toast = {
   success: (text) => show('success', text),
   error: (text, options) => show('error', text, options),
-  /** A banner. `options` are `detail`, `icon` and `onPress`. */
+  /** A banner. `options` are `detail`, `icon`, `onPress`, and the id of what it is `about`. */
   notice: (text, options) => show('notice', text, options),
   /** Says why a call failed, unless it was called off or the session has ended anyway. */
   failure(error) {

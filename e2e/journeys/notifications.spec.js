@@ -63,6 +63,27 @@ test('what arrived while away is announced on return: one by name, several as a 
   await ama.sees('3 unread');
 });
 
+test('news that arrives during a slow first load is not lost to its older answer', async ({
+  open,
+  market,
+}) => {
+  const people = await invited(market);
+  const ama = await openConnected(open, people);
+  const announced = ama.alert('Van livery').waitFor();
+  await ama.page.route(
+    /\/notifications$/,
+    async (route) => {
+      const response = await route.fetch();
+      await inviteTo('Van livery', people);
+      await announced;
+      await route.fulfill({ response });
+    },
+    { times: 1 },
+  );
+  await ama.tap('Notifications');
+  await expect(ama.button(/^Unread.*Van livery/)).toBeVisible();
+});
+
 test('a switch silences the banner and keeps the row', async ({ open, market }) => {
   const people = await invited(market);
   await people.freelancer.patch('/me', { notify: { invitation: false } });

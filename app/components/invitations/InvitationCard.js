@@ -3,6 +3,8 @@ import {
   INVITATION_REMINDER,
   invitationState,
   LIVE_INVITATION,
+  matchingSkills,
+  plural,
 } from '@freelancer-client-work/rules';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
@@ -21,14 +23,16 @@ function TimeLeft({ until, now }) {
   return <Badge icon="time-outline" tone={soon ? 'danger' : 'pending'} label={label} />;
 }
 
-/** An invitation in a freelancer's list. */
-export function InvitationCard({ invitation, now, onPress }) {
+/** An invitation in a freelancer's list. With their `skills`, it says how well the job fits. */
+export function InvitationCard({ invitation, skills = [], now, onPress }) {
   const { job, client, amount, seenAt, expiresAt, createdAt } = invitation;
   const state = invitationState(invitation, now);
   const live = LIVE_INVITATION.includes(state);
+  const matches = matchingSkills(job.skills, skills).length;
+  const fit = matches > 0 ? ` · ${matches} of ${plural(job.skills.length, 'skill')}` : '';
   return (
     <Card style={live && styles.live} onPress={onPress}>
-      <PersonRow name={client.displayName} detail={timeAgo(createdAt, now)}>
+      <PersonRow name={client.displayName} detail={timeAgo(createdAt, now) + fit}>
         {!job.deleted && (
           <Text variant="heading" color={live ? 'success' : 'muted'}>
             {formatPrice(amount ?? job.budget, job)}

@@ -10,19 +10,27 @@ import { Tap } from '../common/Tap';
 import { Text } from '../common/Text';
 
 function Option({ job, on, onPress }) {
+  const bar = job.barToInviting;
+  const mark = on ? 'radio-button-on' : 'radio-button-off';
   return (
-    <Tap role="radio" aria-checked={on} style={layout.wideRow} onPress={onPress}>
+    <Tap
+      role="radio"
+      aria-checked={on}
+      disabled={Boolean(bar)}
+      style={layout.wideRow}
+      onPress={onPress}
+    >
       <Icon
-        name={on ? 'radio-button-on' : 'radio-button-off'}
+        name={bar ? 'remove-circle-outline' : mark}
         size={size.iconLarge}
         color={on ? 'action' : 'inputEdge'}
       />
       <View style={layout.fill}>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" color={bar ? 'muted' : 'text'} numberOfLines={2}>
           {job.title}
         </Text>
         <Text variant="small" color="muted">
-          {formatPrice(job.budget, job)} · {BUDGET_TYPES[job.budgetType]}
+          {bar ?? `${formatPrice(job.budget, job)} · ${BUDGET_TYPES[job.budgetType]}`}
         </Text>
       </View>
     </Tap>

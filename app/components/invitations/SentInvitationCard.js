@@ -1,5 +1,7 @@
-import { formatPrice, invitationState, LIVE_INVITATION } from '@freelancer-client-work/rules';
+import { formatPrice } from '@freelancer-client-work/rules';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
+import { colors, radius, space } from '../../styles/tokens';
 import { timeAgo } from '../../utils/dates';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
@@ -7,25 +9,50 @@ import { PersonRow } from '../common/PersonRow';
 import { Tap } from '../common/Tap';
 import { Text } from '../common/Text';
 import { Rejection } from './Rejection';
-import { badgeOf, bannerOf } from './states';
+import { badgeOf, bannerOf, stageOf, STEPS } from './states';
 
-/** A row of a job's Invited list. `children` are its buttons. */
+/** Decoration only: the badge says the same in words. */
+function Progress({ stage }) {
+  return (
+    <View style={styles.steps}>
+      {STEPS.map((step, place) => (
+        <View key={step} style={[styles.step, place <= STEPS.indexOf(stage) && styles.reached]} />
+      ))}
+    </View>
+  );
+}
+
+/** A row of a job's Invited list. `children` is its button. */
 export function SentInvitationCard({ invitation, now, onPress, children }) {
   const { freelancer, job, amount, createdAt } = invitation;
-  const state = invitationState(invitation, now);
+  const stage = stageOf(invitation, 'client', now);
   const detail = [timeAgo(createdAt, now), amount && `Offered ${formatPrice(amount, job)}`];
+  const rejected = stage === 'rejected';
   return (
     <Card>
       <Tap style={layout.stack} onPress={onPress}>
         <PersonRow name={freelancer.displayName} detail={detail.filter(Boolean).join(' · ')}>
           <Badge {...badgeOf(invitation, 'client', now)} />
         </PersonRow>
-        {state === 'rejected' && <Rejection invitation={invitation} lines={3} />}
-        {[...LIVE_INVITATION, 'closed'].includes(state) && (
-          <Text color="secondary">{bannerOf(invitation, 'client', now).text}</Text>
-        )}
+        {STEPS.includes(stage) && <Progress stage={stage} />}
+        {rejected && <Rejection invitation={invitation} lines={3} />}
       </Tap>
-      {children}
+      {rejected ? (
+        children
+      ) : (
+        <View style={layout.wideRow}>
+          <Text variant="small" color="secondary" style={layout.fill}>
+            {bannerOf(invitation, 'client', now).text}
+          </Text>
+          {children}
+        </View>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  steps: { flexDirection: 'row', gap: space.xs },
+  step: { flex: 1, height: space.xs, borderRadius: radius.round, backgroundColor: colors.border },
+  reached: { backgroundColor: colors.success },
+});

@@ -46,7 +46,10 @@ const WORDS = {
     sent: (_, name, left) => [`Waiting for ${name}`, `Not opened yet. ${left} left to answer.`],
     seen: (_, name, left) => [`${name} has seen it`, `${left} left to answer.`],
     accepted: (_, name, left) => [`${name} accepted`, `A proposal is on its way. ${left} left.`],
-    proposed: (_, name) => [`${name} sent a proposal`, 'Read it, then shortlist or hire.'],
+    proposed: ({ canInviteAgain }, name) => [
+      `${name} sent a proposal`,
+      canInviteAgain ? 'It has since ended. You can invite them again.' : 'Open it to see the bid.',
+    ],
     rejected: (it, name) => [
       `${name} rejected this invitation`,
       it.canInviteAgain ? 'They named terms that you can take up.' : 'It needs nothing from you.',
@@ -60,11 +63,15 @@ const WORDS = {
   },
 };
 
-function stageOf(invitation, role, now) {
+/** Its state, with a client's `pending` told apart as `sent` or `seen`. */
+export function stageOf(invitation, role, now) {
   const state = invitationState(invitation, now);
   if (state !== 'pending' || role === 'freelancer') return state;
   return invitation.seenAt ? 'seen' : 'sent';
 }
+
+/** The stages on the way to a proposal, as the client sees them. */
+export const STEPS = ['sent', 'seen', 'accepted', 'proposed'];
 
 /** The props of its Badge. */
 export const badgeOf = (invitation, role, now) => LOOKS[stageOf(invitation, role, now)];

@@ -1,4 +1,4 @@
-import { BUDGET_TYPES, formatPrice } from '@freelancer-client-work/rules';
+import { BUDGET_TYPES, excerpt, formatPrice } from '@freelancer-client-work/rules';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { colors, space } from '../../styles/tokens';
@@ -15,12 +15,12 @@ export function ProposalBrief({ job, onOpen }) {
     <Card>
       <LinkRow
         icon={invitation ? 'mail-open-outline' : 'briefcase-outline'}
-        title={job.title}
+        title={excerpt(job.title, 60)}
         detail={`${price} · ${BUDGET_TYPES[job.budgetType]}`}
         onPress={onOpen}
       />
       <View style={[layout.tight, styles.quote]}>
-        <Text variant="tag" color="muted">
+        <Text variant="tag" color="muted" numberOfLines={1}>
           {client.displayName} wrote
         </Text>
         <LongText text={invitation?.message || job.description} lines={3} />

@@ -23,13 +23,11 @@ import { toast } from '../../utils/toast';
 import { SubmitBar } from '../common/SubmitBar';
 import { useLeaveGuard } from '../common/useLeaveGuard';
 
-const OPEN_JOBS = { status: 'open', limit: 100 };
-
 function InviteForm({ freelancer, jobs, jobId }) {
   const navigation = useNavigation();
   const inviting = useInvite();
   const [chosenId, setChosenId] = useState(jobId);
-  const job = chosenId ? jobs.find(({ id }) => id === chosenId) : jobs[0];
+  const job = jobs.find(({ id, barToInviting }) => !barToInviting && id === (chosenId ?? id));
   const form = useSchemaForm(invitationForm, {
     freelancerId: freelancer.id,
     message: openingMessage(freelancer),
@@ -93,7 +91,7 @@ function InviteForm({ freelancer, jobs, jobId }) {
 
 export function InviteScreen({ route }) {
   const { freelancerId, jobId } = route.params;
-  const jobs = useMyJobs(OPEN_JOBS);
+  const jobs = useMyJobs({ status: 'open', freelancerId, limit: 100 });
   return (
     <QueryScreen query={useFreelancer(freelancerId)}>
       {(freelancer) => (

@@ -13,10 +13,13 @@ import { JobSkills } from '../../components/jobs/JobSkills';
 import { ROUTES } from '../../constants/routes';
 import { useSession } from '../../context/session';
 import { useMe } from '../../hooks/account';
+import { useHasProposalDraft } from '../../hooks/proposals';
 import { formatDate } from '../../utils/dates';
 
 function Actions({ job: { id, deal, barToProposing, partial } }) {
   const navigation = useNavigation();
+  // A draft stays within reach after the job stops taking proposals.
+  const onlyDraft = useHasProposalDraft(id) && Boolean(barToProposing);
   return (
     <BottomBar note={barToProposing}>
       {deal && (
@@ -27,9 +30,9 @@ function Actions({ job: { id, deal, barToProposing, partial } }) {
         />
       )}
       <Button
-        title="Submit proposal"
+        title={onlyDraft ? 'View your draft' : 'Submit proposal'}
         icon="paper-plane-outline"
-        disabled={partial || Boolean(barToProposing)}
+        disabled={partial || (Boolean(barToProposing) && !onlyDraft)}
         onPress={() => navigation.navigate(ROUTES.proposalForm, { jobId: id })}
       />
     </BottomBar>

@@ -7,18 +7,20 @@ import { LinkRow } from '../../components/common/LinkRow';
 import { SectionTitle } from '../../components/common/SectionTitle';
 import { InvitationCard } from '../../components/invitations/InvitationCard';
 import { ROUTES } from '../../constants/routes';
+import { useMe } from '../../hooks/account';
 import { useInvitations, useLiveInvitations } from '../../hooks/invitations';
 import { space } from '../../styles/tokens';
 import { useNow } from '../../utils/useNow';
 
 // More would push the job search off the screen.
-const SHOWN_AT_FIRST = 3;
+const SHOWN_AT_FIRST = 2;
 const ANY_PAST = { status: 'past', limit: 1 };
 
 export function InvitationsSection() {
   const navigation = useNavigation();
   const now = useNow();
   const query = useLiveInvitations();
+  const skills = useMe().data?.skills;
   const hasPast = useInvitations(ANY_PAST).data?.items.length > 0;
   const [unfolded, setUnfolded] = useState(false);
   const live = query.data?.items ?? [];
@@ -51,6 +53,7 @@ export function InvitationsSection() {
         <InvitationCard
           key={invitation.id}
           invitation={invitation}
+          skills={skills}
           now={now}
           onPress={() => open(invitation)}
         />

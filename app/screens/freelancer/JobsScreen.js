@@ -1,5 +1,6 @@
 import { matchingSkills, needsProfile } from '@freelancer-client-work/rules';
 import { useState } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Hero } from '../../components/common/Hero';
 import { QueryList } from '../../components/common/QueryList';
 import { SearchField } from '../../components/common/SearchField';
@@ -40,6 +41,8 @@ export function JobsScreen({ navigation }) {
     <>
       <QueryList
         query={jobs}
+        // Invitations can push the search field down to where the keyboard opens.
+        renderScrollComponent={KeyboardAwareScrollView}
         header={
           <>
             <InvitationsSection />

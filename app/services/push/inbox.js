@@ -1,4 +1,5 @@
 import { EVENTS, SECOND } from '@freelancer-client-work/rules';
+import { markStale } from '../liveUpdates';
 
 // A lively chat would otherwise refetch the bell for every message.
 const CHAT_PAUSE = SECOND / 2;
@@ -9,8 +10,7 @@ export const inboxQuery = (api) => ({
   queryFn: () => api.notifications.list(),
 });
 
-export const refreshInbox = (queryClient) =>
-  queryClient.invalidateQueries({ queryKey: ['notification'] });
+export const refreshInbox = (queryClient) => markStale(queryClient, { queryKey: ['notification'] });
 
 export function followInbox({ userId, socket, queryClient, signal }) {
   let timer = null;

@@ -30,7 +30,6 @@ function Withdraw({ invitation: { id, freelancer }, ...look }) {
   return (
     <>
       <Button
-        kind="reject"
         title="Withdraw"
         disabled={!useOnline()}
         busy={withdrawing.isPending}
@@ -64,7 +63,7 @@ function TakeUpTerms({ invitation, onInvited, ...look }) {
 export function ClientMove({ invitation, state, onInvited, small }) {
   const { jobId, freelancerId, proposalId, canInviteAgain } = invitation;
   if (canMoveInvitation('withdraw', 'client', state)) {
-    return <Withdraw invitation={invitation} small={small} />;
+    return <Withdraw invitation={invitation} small={small} kind={small ? 'plain' : 'reject'} />;
   }
   if (canInviteAgain && namesTerms(invitation)) {
     return <TakeUpTerms invitation={invitation} small={small} onInvited={onInvited} />;

@@ -1,6 +1,6 @@
-import { barToProposing } from '@freelancer-client-work/rules';
+import { barToInviting, barToProposing } from '@freelancer-client-work/rules';
 import { notFound } from '../errors.js';
-import { dealOf, standingOf } from '../standing.js';
+import { dealOf, standingOf, standingsOf } from '../standing.js';
 import { page, wireAmount } from '../wire.js';
 import { presentJob, selectJobs } from './records.js';
 
@@ -22,15 +22,25 @@ const presentCounted = (row) => ({
   invitationCount: row.invitationCount,
 });
 
-export async function listOwnJobs({ db }, user, { status, cursor, limit }) {
-  const rows = await selectCounted(db)
+export async function listOwnJobs(ctx, user, { status, freelancerId, cursor, limit }) {
+  const rows = await selectCounted(ctx.db)
     .where('jobs.clientId', '=', user.id)
     .$if(status, (query) => query.where('jobs.status', '=', status))
     .$if(cursor, (query) => query.where('jobs.n', '<', cursor[0]))
     .orderBy('jobs.n', 'desc')
     .limit(limit + 1)
     .execute();
-  return page(rows, limit, presentCounted);
+  const list = page(rows, limit, presentCounted);
+  if (!freelancerId) return list;
+  const standings = await standingsOf(
+    ctx,
+    list.items.map(({ id }) => ({ jobId: id, freelancerId })),
+  );
+  const items = list.items.map((job, i) => ({
+    ...job,
+    barToInviting: barToInviting({ ...standings[i], job }, ctx.clock.now()),
+  }));
+  return { ...list, items };
 }
 
 /** A bid or an offer is a rate or a total, and would be misread if the budget type changed. */

@@ -11,6 +11,8 @@ import { wireAmount } from '../wire.js';
 import { deliver } from './deliver.js';
 
 const QUOTE_LENGTH = 140;
+// A banner has two lines, and the news comes after the job's title.
+const TITLE_LENGTH = 50;
 
 const sentences = (...parts) => parts.filter(Boolean).join(' · ');
 const quote = (text) => text && `“${excerpt(text, QUOTE_LENGTH)}”`;
@@ -31,7 +33,7 @@ const tell = (side, type, words) =>
         type,
         refId: type === 'milestone' ? extra.id : dealing.id,
         title,
-        body: sentences(dealing.job.title, ...details),
+        body: sentences(excerpt(dealing.job.title, TITLE_LENGTH), ...details),
       };
     });
     await deliver(tx, notices);

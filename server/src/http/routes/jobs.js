@@ -1,4 +1,4 @@
-import { jobFilters, jobForm } from '@freelancer-client-work/rules';
+import { id, jobFilters, jobForm } from '@freelancer-client-work/rules';
 import { z } from 'zod';
 import { closeJob, editJob, postJob } from '../../domain/jobs/posting.js';
 import { listOwnJobs, readJob } from '../../domain/jobs/reading.js';
@@ -60,10 +60,14 @@ export const jobRoutes = [
   {
     method: 'GET',
     url: '/me/jobs',
-    summary: 'List your jobs',
+    summary: 'List your jobs. With a freelancerId, each says what bars inviting that person',
     role: 'client',
-    query: z.object({ status: oneOf(['open', 'closed', 'filled']), ...paging() }),
-    response: listOf(jobRecord.extend(forOwner)),
+    query: z.object({
+      status: oneOf(['open', 'closed', 'filled']),
+      freelancerId: id.optional(),
+      ...paging(),
+    }),
+    response: listOf(jobRecord.extend({ ...forOwner, barToInviting: z.string().nullish() })),
     run: (ctx, { user, query }) => listOwnJobs(ctx, user, query),
   },
   {

@@ -1,0 +1,113 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { AppState } from 'react-native';
+import * as PushService from '../services/push/PushService';
+import { inviteToNewJob } from './support/invitations';
+import { launch, sees, signUp, tap } from './support/phone';
+import { createPushStandIn } from './support/pushStandIn';
+
+const PENDING = 'Accept to write a proposal, or reject it.';
+
+let freelancer;
+let sendInvitation;
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  const client = await signUp('client', 'Daniel Reed');
+  freelancer = await signUp('freelancer', 'Ama Owusu');
+  sendInvitation = () => inviteToNewJob(client, freelancer);
+});
+
+const appGoes = (state) =>
+  AppState.addEventListener.mock.calls
+    .filter(([event]) => event === 'change')
+    .forEach(([, listener]) => listener(state));
+
+const tapOn = (content) => ({ notification: { request: { content } } });
+const alertAbout = ({ id }, userId) => tapOn({ data: { userId, type: 'invitation', refId: id } });
+
+/** Launches the app, and waits until the PushService has registered. */
+async function launchRegistered() {
+  const app = await launch(freelancer);
+  await waitFor(async () => expect((await freelancer.http.get('/me')).pushToken).toBe('local'));
+  await screen.findByRole('button', { name: 'Notifications' });
+  return app;
+}
+
+test('permission is asked after the first sign-in, and not again', async () => {
+  await (await launch()).unmount();
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+
+  await (await launchRegistered()).unmount();
+  await launch(freelancer);
+  await waitFor(() => expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(2));
+  await screen.findAllByRole('tab');
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('behind another app, news is a system alert, which opens its subject', async () => {
+  await launchRegistered();
+  appGoes('background');
+  await sendInvitation();
+  await waitFor(() => expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1));
+  const [[{ content }]] = Notifications.scheduleNotificationAsync.mock.calls;
+  expect(content).toMatchObject({
+    title: 'Daniel Reed invited you to a job',
+    body: 'Logo redesign · $300',
+  });
+
+  appGoes('active');
+  Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](tapOn(content));
+  await sees(PENDING);
+});
+
+test('an alert that launches the app opens its subject, for its owner only', async () => {
+  const invitation = await sendInvitation();
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(alertAbout(invitation, 'another'));
+  const app = await launch(freelancer);
+  await sees('Invitations');
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText(PENDING)).toBeNull();
+  await app.unmount();
+
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(
+    alertAbout(invitation, freelancer.id),
+  );
+  await launch(freelancer);
+  await sees(PENDING);
+});
+
+test('with permission denied, the list still works', async () => {
+  Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
+  await launchRegistered();
+  appGoes('background');
+  await sendInvitation();
+  await waitFor(() => expect(Notifications.getPermissionsAsync).toHaveBeenCalled());
+
+  appGoes('active');
+  await tap('Notifications, 1 unread');
+  await tap(/^Unread\. Daniel Reed invited you/);
+  await sees(PENDING);
+  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+test("the end of a session takes its alerts off the phone's screen", async () => {
+  await launchRegistered();
+  await freelancer.http.post('/auth/sign-out');
+  await waitFor(() => expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled());
+});
+
+test('any PushService can raise the banner', async () => {
+  const push = createPushStandIn();
+  const swap = jest.spyOn(PushService, 'createPushService').mockReturnValue(push);
+  const { id } = await sendInvitation();
+  await launch(freelancer);
+  await waitFor(() => expect(push.register).toHaveBeenCalled());
+  swap.mockRestore();
+
+  push.emit({ type: 'invitation', refId: id, title: 'From the stand-in', body: 'Tap me' });
+  await tap(/From the stand-in/);
+  await sees(PENDING);
+});
