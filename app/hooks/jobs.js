@@ -1,12 +1,16 @@
+import { MINUTE } from '@freelancer-client-work/rules';
 import { useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../context/session';
 import { newestRow, useAction, useList, useRecord } from './queries';
 
-/** Nothing announces other people's new jobs, so the feed is fetched whenever it comes into view. */
+// Nothing announces other people's new jobs, so the feed is fetched whenever it comes into view.
+// Someone who has read past the first page keeps their place for a while instead.
+const feedStaleTime = ({ state }) => (state.data?.pages.length > 1 ? 5 * MINUTE : 0);
+
 export function useJobFeed(filters) {
   const { api } = useSession();
   const passing = Object.keys(filters).length > 0;
-  return useList('jobFeed', api.jobs.search, filters, { passing, staleTime: 0 });
+  return useList('jobFeed', api.jobs.search, filters, { passing, staleTime: feedStaleTime });
 }
 
 export const useMyJobs = (params) => useList('job', useSession().api.jobs.mine, params);

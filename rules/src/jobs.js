@@ -10,6 +10,9 @@ export const JOB_LIMITS = {
   skills: { min: 1, max: 10 },
 };
 
+/** How many code points of its description a job has in the feed. */
+export const ROW_DESCRIPTION = 240;
+
 const budgetType = z.enum(Object.keys(BUDGET_TYPES), { error: 'Choose fixed price or hourly.' });
 
 export const jobForm = z.object({

@@ -30,6 +30,8 @@ function MorePages({ query }) {
 export function QueryList({ query, renderItem, header, empty, roomBelow = 0, ...props }) {
   const [pulling, setPulling] = useState(false);
   const paddingBottom = space.lg + roomBelow + useSafeAreaInsets().bottom;
+  // Offline, the last search's rows would pass for the answer to this one.
+  const data = query.isPlaceholderData && query.isPaused ? undefined : query.data;
 
   async function pull() {
     setPulling(true);
@@ -45,14 +47,12 @@ export function QueryList({ query, renderItem, header, empty, roomBelow = 0, ...
 
   return (
     <FlashList
-      data={query.data?.items ?? NONE}
+      data={data?.items ?? NONE}
       renderItem={({ item }) => renderItem(item)}
       keyExtractor={keyOf}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListEmptyComponent={
-        query.data ? empty && <EmptyState {...empty} /> : <NotLoaded query={query} />
-      }
+      ListEmptyComponent={data ? empty && <EmptyState {...empty} /> : <NotLoaded query={query} />}
       ListFooterComponent={<MorePages query={query} />}
       contentContainerStyle={[styles.content, { paddingBottom }]}
       maintainVisibleContentPosition={FOLLOW_TOP}

@@ -2,12 +2,12 @@ import { View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { Badge } from './Badge';
 
-/** Those among `matching` get a tick. With `most`, the rest are counted instead of shown. */
+/** Those among `matching` come first, with a tick. Beyond `most` they are counted, not shown. */
 export function SkillChips({ skills, matching = [], most = skills.length }) {
   if (skills.length === 0) return null;
   return (
     <View style={layout.wrap}>
-      {skills
+      {[...new Set([...matching, ...skills])]
         .slice(0, most)
         .map((skill, place) =>
           matching.includes(skill) ? (

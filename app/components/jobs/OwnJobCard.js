@@ -35,7 +35,6 @@ export function OwnJobCard({ job, now, onPress }) {
             {timeAgo(job.createdAt, now)}
           </Text>
         </View>
-        <JobStatus status={job.status} />
       </View>
       <View style={styles.tallies}>
         <Tally
@@ -44,6 +43,9 @@ export function OwnJobCard({ job, now, onPress }) {
           strong={job.proposalCount > 0}
         />
         <Tally icon="mail-outline" text={plural(job.invitationCount, 'invitation')} />
+        <View style={styles.status}>
+          <JobStatus status={job.status} />
+        </View>
       </View>
     </Card>
   );
@@ -54,10 +56,12 @@ const styles = StyleSheet.create({
   tallies: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: space.lg,
+    alignItems: 'center',
+    gap: space.md,
     paddingTop: space.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  status: { marginLeft: 'auto' },
   tally: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

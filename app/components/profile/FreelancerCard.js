@@ -31,7 +31,6 @@ function Standing({ freelancer, onInvite }) {
 export function FreelancerCard({ freelancer, job, onPress, onInvite }) {
   const { displayName, title, skills, hourlyRate, currency, completedContracts } = freelancer;
   const matching = matchingSkills(skills, job.skills);
-  const matchingFirst = [...new Set([...matching, ...skills])];
   return (
     <Card>
       <Tap style={layout.stack} onPress={onPress}>
@@ -42,7 +41,7 @@ export function FreelancerCard({ freelancer, job, onPress, onInvite }) {
             </Text>
           )}
         </PersonRow>
-        <SkillChips skills={matchingFirst} matching={matching} most={4} />
+        <SkillChips skills={skills} matching={matching} most={4} />
       </Tap>
       <View style={[layout.row, layout.divided]}>
         <View style={layout.fill}>

@@ -5,9 +5,11 @@ import { Card } from '../../components/common/Card';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { PasswordField } from '../../components/form/PasswordField';
+import { ROUTES } from '../../constants/routes';
 import { useAuth } from '../../context/session';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { toast } from '../../utils/toast';
+import { LinkButton } from './LinkButton';
 import { SubmitBar } from './SubmitBar';
 
 export function DeleteAccountScreen() {
@@ -28,21 +30,12 @@ export function DeleteAccountScreen() {
         <SubmitBar kind="danger" title="Delete my account" busy={isSubmitting} onPress={remove} />
       }
     >
-      {obstacle ? (
-        <Banner
-          tone="pending"
-          icon="ribbon-outline"
-          title="A contract is still active"
-          text={obstacle}
-        />
-      ) : (
-        <Banner
-          tone="danger"
-          icon="warning-outline"
-          title="This can't be undone"
-          text="You can sign up again with the same email, but from nothing."
-        />
-      )}
+      <Banner
+        tone="danger"
+        icon="warning-outline"
+        title="This can't be undone"
+        text="You can sign up again with the same email, but from nothing."
+      />
       <Card title="What goes">
         <Text color="secondary">
           Your profile, email, jobs, cover letters and notifications. Live invitations, proposals
@@ -52,6 +45,21 @@ export function DeleteAccountScreen() {
       <Card title="What others keep">
         <Text color="secondary">{`Your conversations with them, the files sent there, and ended contracts, all under “${DELETED_USER}”.`}</Text>
       </Card>
+      {obstacle && (
+        <Banner
+          tone="pending"
+          icon="ribbon-outline"
+          title="A contract is still active"
+          text={obstacle}
+        >
+          <LinkButton
+            small
+            title="View contracts"
+            to={ROUTES.tabs}
+            params={{ screen: ROUTES.contracts }}
+          />
+        </Banner>
+      )}
       <PasswordField control={control} name="password" label="Your password" />
     </Screen>
   );

@@ -6,22 +6,17 @@ import { AmountField } from '../../components/form/AmountField';
 import { SkillsField } from '../../components/form/SkillsField';
 import { TextField } from '../../components/form/TextField';
 import { useMe, useSaveProfile } from '../../hooks/account';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { toast } from '../../utils/toast';
 import { SubmitBar } from './SubmitBar';
-import { useLeaveGuard } from './useLeaveGuard';
+import { useEditor } from './useEditor';
 
-function ProfileEditor({ me, navigation }) {
+function ProfileEditor({ me }) {
   const { displayName, title, bio, skills, hourlyRate } = me;
-  const form = useSchemaForm(profileForm, { displayName, title, bio, skills, hourlyRate });
-  const { control, submit, isSubmitting } = form;
-  const dialog = useLeaveGuard(form);
-  const saveProfile = useSaveProfile();
-
-  const save = submit(async (values) => {
-    await saveProfile(values);
-    toast.success('Your profile is saved.');
-    if (navigation.isFocused()) navigation.goBack();
+  const { control, save, isSubmitting, dialog } = useEditor({
+    schema: profileForm,
+    values: { displayName, title, bio, skills, hourlyRate },
+    draftKey: 'profile',
+    onSave: useSaveProfile(),
+    done: 'Your profile is saved.',
   });
 
   return (
@@ -61,10 +56,6 @@ function ProfileEditor({ me, navigation }) {
   );
 }
 
-export function EditProfileScreen({ navigation }) {
-  return (
-    <QueryScreen query={useMe()}>
-      {(me) => <ProfileEditor me={me} navigation={navigation} />}
-    </QueryScreen>
-  );
+export function EditProfileScreen() {
+  return <QueryScreen query={useMe()}>{(me) => <ProfileEditor me={me} />}</QueryScreen>;
 }

@@ -1,11 +1,14 @@
 import { NOTIFICATION_TYPES } from '@freelancer-client-work/rules';
+import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Card';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { Text } from '../../components/common/Text';
+import { ROUTES } from '../../constants/routes';
 import { useMe, useSetAlert } from '../../hooks/account';
 import { useOnline } from '../../hooks/useOnline';
+import { LinkButton } from './LinkButton';
 
 const SWITCHES = {
   new_job: { title: 'New jobs', detail: 'Jobs that ask for one of your skills' },
@@ -24,7 +27,7 @@ export function NotificationSettingsScreen() {
   const setAlert = useSetAlert();
   return (
     <QueryScreen query={useMe()}>
-      {({ role, notify }) => (
+      {({ role, notify, skills }) => (
         <Screen>
           <Card>
             {Object.entries(NOTIFICATION_TYPES)
@@ -39,6 +42,16 @@ export function NotificationSettingsScreen() {
                 />
               ))}
           </Card>
+          {notify.new_job && skills.length === 0 && (
+            <Banner
+              tone="pending"
+              icon="construct-outline"
+              title="Add skills to hear of new jobs"
+              text="Your profile has none yet, so no job can match it."
+            >
+              <LinkButton small title="Edit profile" to={ROUTES.editProfile} />
+            </Banner>
+          )}
           <Text variant="small" color="muted">
             Alerts reach you while the app is open. What you switch off is still listed under the
             bell

@@ -1,4 +1,4 @@
-import { matchingSkills } from '@freelancer-client-work/rules';
+import { matchingSkills, ROW_DESCRIPTION } from '@freelancer-client-work/rules';
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components/common/Banner';
 import { BottomBar } from '../../components/common/BottomBar';
@@ -7,6 +7,7 @@ import { Card } from '../../components/common/Card';
 import { NotLoaded } from '../../components/common/NotLoaded';
 import { PersonRow } from '../../components/common/PersonRow';
 import { Screen } from '../../components/common/Screen';
+import { Text } from '../../components/common/Text';
 import { JobDescription } from '../../components/jobs/JobDescription';
 import { JobHero } from '../../components/jobs/JobHero';
 import { JobSkills } from '../../components/jobs/JobSkills';
@@ -39,7 +40,22 @@ function Actions({ job: { id, deal, barToProposing, partial } }) {
   );
 }
 
-/** Someone else's job. A feed's row has only the start of the description, so that waits for `query`. */
+/** A feed's row may have only the start of the description. The rest waits for `query`. */
+function Description({ job, query }) {
+  const cut = job.partial && [...job.description].length === ROW_DESCRIPTION;
+  if (!cut) return <JobDescription job={job} />;
+  return (
+    <JobDescription job={{ description: `${job.description.trimEnd()}…` }}>
+      {query.isPaused && (
+        <Text variant="small" color="muted">
+          The rest will load when you are back online.
+        </Text>
+      )}
+    </JobDescription>
+  );
+}
+
+/** Someone else's job. */
 export function PostedJob({ job, query }) {
   const { role } = useSession();
   const { data: me } = useMe();
@@ -54,7 +70,8 @@ export function PostedJob({ job, query }) {
         />
       )}
       <JobHero job={job} />
-      {job.partial ? <NotLoaded query={query} cards={1} /> : <JobDescription job={job} />}
+      {job.partial && query.isError && <NotLoaded query={query} cards={1} />}
+      <Description job={job} query={query} />
       <JobSkills
         job={job}
         matching={freelancer && me ? matchingSkills(job.skills, me.skills) : undefined}

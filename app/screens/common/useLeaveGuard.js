@@ -10,11 +10,13 @@ const QUESTION = {
 };
 
 /** Asks before Back loses a form's changes. Gives the dialog to render. Submitting may leave freely. */
-export function useLeaveGuard({ isDirty, isSubmitting }) {
+export function useLeaveGuard({ isDirty, isSubmitting }, onDiscard) {
   const navigation = useNavigation();
   const [confirm, dialog] = useConfirm();
   usePreventRemove(isDirty && !isSubmitting, async ({ data }) => {
-    if (await confirm(QUESTION)) navigation.dispatch(data.action);
+    if (!(await confirm(QUESTION))) return;
+    onDiscard?.();
+    navigation.dispatch(data.action);
   });
   return dialog;
 }

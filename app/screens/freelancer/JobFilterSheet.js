@@ -2,10 +2,13 @@ import { jobFilters } from '@freelancer-client-work/rules';
 import { Button } from '../../components/common/Button';
 import { Sheet } from '../../components/common/Sheet';
 import { AmountField } from '../../components/form/AmountField';
+import { ChoiceField } from '../../components/form/ChoiceField';
 import { TextField } from '../../components/form/TextField';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
-function FilterForm({ filters, currency, onApply }) {
+const SUGGESTIONS = 8;
+
+function FilterForm({ filters, currency, ownSkills, onApply }) {
   const { control, submit } = useSchemaForm(jobFilters, filters);
   const apply = submit(async (values) => onApply(values));
   return (
@@ -20,6 +23,17 @@ function FilterForm({ filters, currency, onApply }) {
         enterKeyHint="search"
         onSubmitEditing={apply}
       />
+      {ownSkills.length > 0 && (
+        <ChoiceField
+          optional
+          control={control}
+          name="skill"
+          label="From your profile"
+          options={Object.fromEntries(
+            ownSkills.slice(0, SUGGESTIONS).map((skill) => [skill, skill]),
+          )}
+        />
+      )}
       <Button title="Show jobs" onPress={apply} />
     </>
   );

@@ -83,6 +83,7 @@ export function JobsScreen({ navigation }) {
         visible={filtering}
         filters={filters}
         currency={me?.currency}
+        ownSkills={me?.skills ?? []}
         onApply={apply}
         onClose={() => setFiltering(false)}
       />

@@ -6,7 +6,7 @@ import { tellOfNewJob } from '../notifications/notices.js';
 import { blockedWith } from '../people.js';
 import { jobsById, lockJob } from './records.js';
 
-const PER_BATCH = 100;
+const PER_BATCH = 50;
 
 const listeners = (db) => db.selectFrom('freelancerSkills').select('userN').where('alerts', '=', 1);
 

@@ -1,11 +1,9 @@
-import { skillKey } from '@freelancer-client-work/rules';
+import { ROW_DESCRIPTION, skillKey } from '@freelancer-client-work/rules';
 import { prepared } from '../../db/prepared.js';
 import { textIndex } from '../../db/textIndex.js';
 import { blockedWith } from '../people.js';
 import { page, storedAmount } from '../wire.js';
 import { presentJob } from './records.js';
-
-const ROW_DESCRIPTION = 240;
 
 /** Holds the open jobs only. */
 export const jobIndex = textIndex('jobSearch');
