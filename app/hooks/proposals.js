@@ -38,9 +38,10 @@ export function useProposalForm(job) {
     [subscribe],
   );
 
-  // The form may open on a saved copy of the job. Until a bid is typed, it follows the true one.
+  // The form may open on a saved copy of the job, so an untouched bid follows the true one. It is
+  // not lowered unnoticed if the invitation ends in the middle of the letter.
   const suggest = useEffectEvent((amount) => {
-    if (draft?.bidAmount === undefined) setValue('bidAmount', amount);
+    if (!draft || (draft.bidAmount === undefined && job.invitation)) setValue('bidAmount', amount);
   });
   useEffect(() => suggest(bid), [bid]);
 

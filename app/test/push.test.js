@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AppState } from 'react-native';
@@ -27,11 +28,11 @@ const appGoes = (state) =>
 const tapOn = (content) => ({ notification: { request: { content } } });
 const alertAbout = ({ id }, userId) => tapOn({ data: { userId, type: 'invitation', refId: id } });
 
-/** Launches the app, and waits until the PushService has registered. */
+/** Launches the app, and waits until the PushService has registered and caught up. */
 async function launchRegistered() {
   const app = await launch(freelancer);
   await waitFor(async () => expect((await freelancer.http.get('/me')).pushToken).toBe('local'));
-  await screen.findByRole('button', { name: 'Notifications' });
+  await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).toContain('push/'));
   return app;
 }
 

@@ -84,6 +84,22 @@ test('news that arrives during a slow first load is not lost to its older answer
   await expect(ama.button(/^Unread.*Van livery/)).toBeVisible();
 });
 
+test('a banner tapped over a sheet closes it, and what was typed there is kept', async ({
+  open,
+  market,
+}) => {
+  const people = await invited(market);
+  const ama = await open(people.freelancer, `invitations/${people.invitation.id}`);
+  await ama.tap('Reject');
+  await ama.fill({ 'Note (optional)': 'Booked until May' });
+  await inviteTo('Menu boards', people);
+  await ama.alert('Menu boards').last().click();
+  await expect(ama.heading('Menu boards')).toBeVisible();
+  await ama.tap('Back');
+  await ama.tap('Reject');
+  await expect(ama.field('Note (optional)')).toHaveValue('Booked until May');
+});
+
 test('a switch silences the banner and keeps the row', async ({ open, market }) => {
   const people = await invited(market);
   await people.freelancer.patch('/me', { notify: { invitation: false } });

@@ -33,6 +33,7 @@ export function Button({
   const color = disabled ? 'muted' : KINDS[look].color;
   return (
     <Tap
+      label={title}
       disabled={disabled || busy}
       aria-busy={busy}
       style={[

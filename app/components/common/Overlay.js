@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,6 +11,13 @@ import { ToastHost } from './ToastHost';
 /** The modal layer under sheets and dialogs. A tap outside, Escape and Android's Back close it. */
 export function Overlay({ visible, label, place, onClose, onDismiss, children }) {
   const { top } = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+  // A tapped banner or alert opens another screen, which a modal would go on covering.
+  useEffect(
+    () => (visible ? navigation?.addListener('blur', onClose) : undefined),
+    [navigation, visible, onClose],
+  );
+
   return (
     <Modal
       transparent
