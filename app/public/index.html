@@ -19,6 +19,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout. Without one, its list measures empty rows and loses its place. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A field shows its focus with its own border. */
       input:focus,
       textarea:focus {

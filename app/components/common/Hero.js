@@ -67,7 +67,15 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.glass,
   },
-  fact: { flex: 1, alignItems: 'center', gap: space.xxs, paddingHorizontal: space.xs },
+  // A long amount widens its column, rather than breaking between digits.
+  fact: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '25%',
+    alignItems: 'center',
+    gap: space.xxs,
+    paddingHorizontal: space.xs,
+  },
   value: { maxWidth: '100%' },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.glass },
 });
