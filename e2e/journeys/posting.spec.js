@@ -134,3 +134,24 @@ test('being offline, a server error and a timeout all keep what was typed', asyn
   await expect(phone.button(/Logo redesign.*Open/)).toBeVisible();
   expect((await client.get('/me/jobs')).items).toHaveLength(1);
 });
+
+test('My Jobs and each job in it read from the phone after a restart with no server', async ({
+  open,
+  market,
+}) => {
+  const client = await market.client();
+  await postJob(client);
+  const phone = await open(client);
+  await phone.sees(JOB.title);
+  await phone.page.waitForFunction(
+    (title) => JSON.stringify(localStorage).includes(title),
+    JOB.title,
+  );
+  await phone.page.route(
+    ({ pathname }) => !pathname.startsWith('/app/'),
+    (route) => route.abort(),
+  );
+  await phone.page.reload();
+  await phone.tap(/Logo redesign/);
+  await phone.sees(JOB.description);
+});
