@@ -38,6 +38,10 @@ export function followChanges({ socket, queryClient }) {
     }, GATHER);
   });
 
+  socket.on(EVENTS.messageNew, ({ attachmentId, kind }) => {
+    if (attachmentId || kind === 'deletion') queryClient.invalidateQueries({ queryKey: ['file'] });
+  });
+
   // Nothing was heard while the socket was down.
   for (const event of ['connect', EVENTS.resync]) socket.on(event, () => markStale(queryClient));
 }

@@ -52,6 +52,8 @@ const DOCUMENTS = [
   ['java project.zip', zip({ 'META-INF/MANIFEST.MF': 'Manifest-Version: 1.0' }), 'zip'],
   ['shift-jis.csv', Buffer.from('96bc914f2c944e97ee0d0a', 'hex'), 'csv'],
   ['utf-16.txt', Buffer.from('\uFEFFNotes', 'utf16le'), 'txt'],
+  ['utf-16 with no mark.txt', Buffer.from('Notes', 'utf16le'), 'txt'],
+  ['crashed.log', 'started\n\0\0\0started again\n', 'log'],
   ['cars.csv', 'BMW 320d,2019\n', 'csv'],
   ['markup.md', '<html><script>alert(1)</script></html>', 'md'],
   ['broken.json', '{"a":', 'json'],
@@ -76,6 +78,8 @@ test('other types are refused by name, whatever they are called', async () => {
     'page.pdf': '<!doctype html>',
     'setup.exe': program,
     'setup.txt': program,
+    'dump.txt': noise(4096),
+    'zeros.txt': Buffer.alloc(64),
     'setup.zip': program,
     'setup.msi': OLD_OFFICE,
   };

@@ -4,6 +4,7 @@ import { formatTime } from '../../utils/dates';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { AttachedFile } from '../files/AttachedFile';
+import { thumbnailWidth } from '../files/ImageAttachment';
 import { MessageText } from './MessageText';
 import { Quote } from './Quote';
 import { Ticks } from './Ticks';
@@ -38,6 +39,8 @@ export function Bubble({ entry, mine, joined, actions }) {
   const side = mine
     ? [styles.mine, joined && styles.mineJoined]
     : [styles.theirs, joined && styles.theirsJoined];
+  // A caption wraps under its picture.
+  const fit = file?.width && { maxWidth: thumbnailWidth(file) + 2 * (space.xs + 1) };
 
   return (
     // Not a control itself: it holds links and buttons, and has a button beside it for its menu.
@@ -47,7 +50,7 @@ export function Bubble({ entry, mine, joined, actions }) {
       tabIndex={-1}
       delayLongPress={HOLD_FOR}
       onLongPress={onLongPress}
-      style={[styles.bubble, side]}
+      style={[styles.bubble, side, fit]}
     >
       {replyTo && (
         <Quote
@@ -62,7 +65,7 @@ export function Bubble({ entry, mine, joined, actions }) {
         <AttachedFile
           file={file}
           onBrand={mine}
-          upload={entry.file ? actions.progressOf(id) : undefined}
+          upload={entry.state === 'sending' && !entry.uploaded ? actions.progressOf(id) : undefined}
           onCancel={() => actions.discard(id)}
           onLongPress={onLongPress}
         />

@@ -4,8 +4,8 @@ import { ImageAttachment } from './ImageAttachment';
 import { useStore } from '../../utils/useStore';
 
 /**
- * A file in a message or a proposal, inside a FileHost. While it is being sent, `upload` is a
- * store of its progress, and `onCancel` calls it off.
+ * A file in a message or a proposal, inside a FileHost. Until it is uploaded, `upload` is a
+ * store of its progress (null while it waits), and `onCancel` calls it off.
  */
 export function AttachedFile({ file, upload, onCancel, onLongPress, onBrand, style }) {
   const { copyOf, open, showMenu } = useHost();
@@ -13,7 +13,7 @@ export function AttachedFile({ file, upload, onCancel, onLongPress, onBrand, sty
   const copy = copyOf(file);
   const received = useStore(copy).progress;
   const press = { onPress: () => open(file), onLongPress };
-  const sending = sent !== null && { verb: 'Uploading', progress: sent, onCancel };
+  const sending = upload && { verb: 'Uploading', progress: sent, onCancel };
 
   if (file.width) return <ImageAttachment file={file} transfer={sending} {...press} />;
 

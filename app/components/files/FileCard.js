@@ -12,7 +12,8 @@ import { describeFile, describeTransfer } from './wording';
 export function FileCard({ file, copyOf, action, transfer, onBrand, style, ...press }) {
   const Body = press.onPress ? Tap : View;
   const quiet = onBrand ? 'onBrandMuted' : 'secondary';
-  const name = press.onPress && { label: `Open ${file.fileName}, ${describeFile(file)}` };
+  const detail = transfer ? describeTransfer(transfer) : describeFile(file);
+  const name = press.onPress && { label: `Open ${file.fileName}, ${detail}` };
 
   return (
     <View style={[styles.card, onBrand && styles.onBrand, style]}>
@@ -28,7 +29,7 @@ export function FileCard({ file, copyOf, action, transfer, onBrand, style, ...pr
             {file.fileName}
           </Text>
           <Text variant="caption" color={quiet} numberOfLines={1}>
-            {transfer ? describeTransfer(transfer) : describeFile(file)}
+            {detail}
           </Text>
         </View>
       </Body>

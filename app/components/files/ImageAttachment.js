@@ -14,16 +14,15 @@ const WIDEST = 240;
 const TALLEST = 280;
 
 /** Known before any byte has come, so that nothing moves when the picture does. */
-function frameOf(file) {
-  const ratio = thumbnailRatio(file);
-  const width = Math.min(WIDEST, TALLEST * ratio);
-  return { width: Math.round(width), height: Math.round(width / ratio) };
-}
+export const thumbnailWidth = (file) =>
+  Math.round(Math.min(WIDEST, TALLEST * thumbnailRatio(file)));
 
 export function ImageAttachment({ file, transfer, ...press }) {
   const { copyOf } = useHost();
   return (
-    <View style={[styles.frame, frameOf(file)]}>
+    <View
+      style={[styles.frame, { width: thumbnailWidth(file), aspectRatio: thumbnailRatio(file) }]}
+    >
       <Tap label={`Open image ${file.fileName}`} style={layout.fill} {...press}>
         <Thumbnail file={file} copyOf={copyOf} />
         <View style={[styles.expand, layout.centred]}>
@@ -46,8 +45,7 @@ export function ImageAttachment({ file, transfer, ...press }) {
 }
 
 const styles = StyleSheet.create({
-  // It widens to match a longer caption, and narrows on a small phone.
-  frame: { minWidth: '100%', maxWidth: '100%', borderRadius: radius.card, overflow: 'hidden' },
+  frame: { maxWidth: '100%', borderRadius: radius.card, overflow: 'hidden' },
   expand: {
     position: 'absolute',
     top: space.sm,

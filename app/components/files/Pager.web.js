@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, radius, space } from '../../styles/tokens';
+import { colors, radius, size, space } from '../../styles/tokens';
 import { IconButton } from '../common/IconButton';
 
 const ZOOM = 2.5;
 const SWIPE = 60;
+const HEADER = size.touch + space.sm;
 const STEPS = { ArrowLeft: -1, ArrowRight: 1 };
 
 /** A tap zooms in on its place, and the page then scrolls. */
@@ -15,7 +16,7 @@ function Page({ file, uri, onSwipe }) {
   const touchedAt = useRef(0);
   const [focus, setFocus] = useState(null);
 
-  const fit = Math.min(screen.width / file.width, screen.height / file.height);
+  const fit = Math.min(screen.width / file.width, (screen.height - HEADER) / file.height);
   const scale = focus ? fit * ZOOM : fit;
   const shape = { width: file.width * scale, height: file.height * scale };
 
@@ -94,7 +95,7 @@ export function Pager({ pages, index, header, footer, onIndexChange, onClose }) 
 const OVER = { position: 'absolute', zIndex: 1 };
 
 const styles = StyleSheet.create({
-  page: { flex: 1, overflow: 'auto', backgroundColor: colors.night },
+  page: { flex: 1, paddingTop: HEADER, overflow: 'auto', backgroundColor: colors.night },
   // Otherwise the browser takes a sideways swipe for Back.
   swipeable: { touchAction: 'pinch-zoom' },
   picture: { margin: 'auto' },

@@ -1,6 +1,8 @@
+import { formatSize } from '@freelancer-client-work/rules';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../styles/tokens';
+import { Text } from '../common/Text';
 import { FileCard } from './FileCard';
 import { PhotoAccessSheet } from './PhotoAccessSheet';
 
@@ -15,6 +17,8 @@ export function StagedFile({ file, staged, ...props }) {
 
 /** The strip of files that wait above the composer. `staged` is from `useStagedFiles`. */
 export function StagedFiles({ staged }) {
+  const { files } = staged;
+  const total = files.reduce((sum, file) => sum + file.sizeBytes, 0);
   const strip = useRef(null);
   const width = useRef(0);
 
@@ -25,7 +29,12 @@ export function StagedFiles({ staged }) {
 
   return (
     <>
-      {staged.files.length > 0 && (
+      {files.length > 1 && (
+        <Text variant="tag" color="secondary" style={styles.count}>
+          {files.length} files · {formatSize(total)}
+        </Text>
+      )}
+      {files.length > 0 && (
         <ScrollView
           ref={strip}
           horizontal
@@ -35,7 +44,7 @@ export function StagedFiles({ staged }) {
           style={styles.strip}
           contentContainerStyle={styles.content}
         >
-          {staged.files.map((file) => (
+          {files.map((file) => (
             <StagedFile key={file.id} file={file} staged={staged} style={styles.file} />
           ))}
         </ScrollView>
@@ -46,6 +55,7 @@ export function StagedFiles({ staged }) {
 }
 
 const styles = StyleSheet.create({
+  count: { paddingHorizontal: space.lg, paddingTop: space.sm },
   strip: { flexGrow: 0 },
   content: { gap: space.sm, paddingHorizontal: space.md, paddingTop: space.sm },
   file: { maxWidth: 240 },

@@ -71,7 +71,7 @@ export function ViewerFooter({ file, copy, fit }) {
 }
 
 const styles = StyleSheet.create({
-  header: { padding: space.xs, backgroundColor: colors.shade },
+  header: { padding: space.xs, backgroundColor: colors.night },
   footer: { alignItems: 'center', pointerEvents: 'box-none' },
   status: {
     gap: space.sm,

@@ -21,10 +21,12 @@ export function lookOf(file) {
 export const describeFile = (file) =>
   `${typeOfMime(file.mimeType).extension.toUpperCase()} · ${formatSize(file.sizeBytes)}`;
 
-export const percentOf = ({ progress }) => Math.floor(progress * 100);
+export const percentOf = ({ progress }) => Math.floor((progress ?? 0) * 100);
 
-export const describeTransfer = (transfer) =>
-  transfer.progress < 1 ? `${transfer.verb} ${percentOf(transfer)}%` : 'Finishing…';
+export function describeTransfer(transfer) {
+  if (transfer.progress === null) return 'Waiting…';
+  return transfer.progress < 1 ? `${transfer.verb} ${percentOf(transfer)}%` : 'Finishing…';
+}
 
 /** Well beyond the shape of a phone's screen. */
 export const isTall = ({ width, height }) => height > 2.6 * width;

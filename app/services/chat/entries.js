@@ -18,6 +18,7 @@ export const unconfirmedEntry = (item) =>
     body: item.body,
     attachment: null,
     file: item.file,
+    uploaded: item.uploaded,
     replyTo: item.replyTo,
     deleted: false,
     sentAt: new Date(item.writtenAt).toISOString(),

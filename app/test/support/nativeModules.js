@@ -43,6 +43,24 @@ jest.mock('@react-native-community/datetimepicker', () => {
   };
 });
 
+// The presets' own stand-ins predate these calls, and never report that a modal has left.
+Object.defineProperty(require('react-native').NativeModules, 'ImageLoader', {
+  value: {
+    getSize: async () =>
+      require('react-native').Platform.OS === 'ios' ? [320, 240] : { width: 320, height: 240 },
+    getSizeWithHeaders: async () => ({ width: 320, height: 240 }),
+  },
+});
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect, useEffectEvent } = require('react');
+  function Modal({ visible, onDismiss, ...props }) {
+    const dismissed = useEffectEvent(() => onDismiss?.());
+    useEffect(() => (visible ? () => dismissed() : undefined), [visible]);
+    return visible ? createElement('Modal', props) : null;
+  }
+  return { __esModule: true, default: Modal };
+});
+
 // Nothing is laid out here, so FlashList is told the size of a phone and of a row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });

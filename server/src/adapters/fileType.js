@@ -21,6 +21,9 @@ const SIGNATURES = { zip: /^PK\p{Cc}{2}/u, pdf: /^\s*%PDF-/ };
 
 const startOf = (path) => text(createReadStream(path, { end: 1023 }));
 
+// A crash leaves NULs in a log, and UTF-16 may come without its mark.
+const TEXT_AMONG_NULS = /^[\P{Cc}\s]+$/u;
+
 /** The allowed type that a file's content shows it to be, or undefined. */
 export async function detectFileType(path, fileName) {
   const named = typeOfExtension(extensionOf(fileName));
@@ -29,6 +32,8 @@ export async function detectFileType(path, fileName) {
   if (SIGNATURES[named?.kind]?.test(await startOf(path))) return named;
 
   const found = await fileTypeFromFile(path).catch(() => undefined);
+  if (!found && named?.kind === 'text')
+    return TEXT_AMONG_NULS.test((await startOf(path)).replaceAll('\0', '')) ? named : undefined;
   // Old Office files, and new ones with a password, all share this one container.
   if (found?.ext === 'cfb') return OFFICE_KINDS.includes(named?.kind) ? named : undefined;
   return typeOfExtension(found?.ext);
