@@ -124,6 +124,7 @@ test('ending names the refund, and the contract outlives the client', async ({ o
   await deal.client.delete('/me', { password: PASSWORD });
   await ama.page.reload();
   await ama.sees('Deleted user');
+  await expect(ama.button('Message')).toHaveCount(0);
   await ama.inspect('contract-ended');
 });
 
@@ -178,11 +179,11 @@ test('long names and large amounts fit a small phone', async ({ open, market }) 
   const freelancer = await market.freelancer({
     displayName: 'Maria Fernanda Wolfeschlegelsteinhausen de Albuquerque',
   });
-  const milestones = ['1234567.89', '8765432.11'].map((amount) => ({ title, amount }));
-  const contract = await hire(client, job, freelancer, { totalAmount: '10000000', milestones });
+  const milestones = ['42500.75', '82499.75'].map((amount) => ({ title, amount }));
+  const contract = await hire(client, job, freelancer, { totalAmount: '125000.50', milestones });
   await advance({ client, freelancer }, contract.milestones[0], 'submitted');
   const phone = await open(client, 'contracts', { viewport: { width: 320, height: 640 } });
-  await phone.sees('$10,000,000');
+  await phone.sees('$125,000.50');
   await phone.inspect('contracts-small');
   await phone.tap(/Rebuild/);
   await phone.sees('Held');

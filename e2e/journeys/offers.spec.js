@@ -125,6 +125,26 @@ test('accepting an offer that has just expired says so, and shows its true state
   await phone.inspect('offer-expired');
 });
 
+test('a half-written offer outlasts a restart, as its rows were left', async ({ open, market }) => {
+  const pair = await meet(market);
+  const phone = await open(pair.client, offerForm(pair));
+  await phone.fill({ Title: 'Research' });
+  await phone.tap('Add milestone');
+  await phone.within('Milestone 2').fill({ Title: 'Final files', Amount: '300' });
+  await phone.sees('$300 over');
+  await phone.tap('Remove milestone 1');
+  await phone.sees('Adds up');
+
+  await phone.page.reload();
+  await expect(phone.field('Title')).toHaveValue('Final files');
+  await phone.tap('Send offer');
+  await phone.sees('Offer sent');
+  await phone.tap('Withdraw offer');
+  await phone.tap('Withdraw');
+  await phone.tap('Send a new offer');
+  await expect(phone.field('Title')).toHaveValue('');
+});
+
 test('a due date picked in Auckland is the same day in Los Angeles', async ({ open, market }) => {
   const pair = await meet(market);
   const dan = await open(pair.client, offerForm(pair), { timezoneId: 'Pacific/Auckland' });

@@ -206,5 +206,5 @@ test('an active contract refuses a block and a deletion, and an ended one outliv
   assert.equal((await leave(client)).status, 204);
   const kept = await freelancer.get(`/contracts/${contract.id}`);
   assert.deepEqual([kept.client.displayName, kept.job.title], ['Deleted user', 'Logo redesign']);
-  assert.equal(kept.milestones.length, 2);
+  assert.deepEqual([kept.partyDeleted, kept.milestones.length], [true, 2]);
 });

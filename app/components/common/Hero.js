@@ -6,6 +6,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const CORNER_TO_CORNER = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
+// Such as a large amount, which at full size would break in the middle on a small phone.
+const LONG_WORD = /\S{9}/;
 
 function Fact({ icon, label, value, first }) {
   return (
@@ -14,7 +16,12 @@ function Fact({ icon, label, value, first }) {
       <Text variant="caption" color="onBrandMuted" centred>
         {label}
       </Text>
-      <Text variant="label" color="onBrand" centred style={styles.value}>
+      <Text
+        variant={LONG_WORD.test(value) ? 'tag' : 'label'}
+        color="onBrand"
+        centred
+        style={styles.value}
+      >
         {value}
       </Text>
     </View>

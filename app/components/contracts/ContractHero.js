@@ -16,11 +16,7 @@ export function ContractHero({ contract }) {
     <Hero
       badges={<Badge {...CONTRACT_BADGES[status]} />}
       title={job.title}
-      subtitle={
-        endedAt
-          ? `${formatDate(startedAt)} to ${formatDate(endedAt)}`
-          : `Started ${formatDate(startedAt)}`
-      }
+      subtitle={endedAt ? `Ended ${formatDate(endedAt)}` : `Started ${formatDate(startedAt)}`}
       facts={[priceFact(contract), ...(rate ? [] : money)]}
     />
   );

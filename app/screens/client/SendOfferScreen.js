@@ -20,9 +20,8 @@ import { ROUTES } from '../../constants/routes';
 import { useFreelancer } from '../../hooks/freelancers';
 import { useJob } from '../../hooks/jobs';
 import { useSendOffer } from '../../hooks/offers';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { SubmitBar } from '../common/SubmitBar';
-import { useLeaveGuard } from '../common/useLeaveGuard';
+import { useEditor } from '../common/useEditor';
 
 const startingTerms = (hourly, amount) =>
   hourly ? { rate: amount } : { totalAmount: amount, milestones: [{ ...BLANK_MILESTONE, amount }] };
@@ -42,15 +41,15 @@ function OfferForm({ job, freelancerId, bid }) {
   const { send } = useSendOffer();
   const { budgetType, currency } = job;
   const hourly = budgetType === 'hourly';
-  const form = useSchemaForm(OFFER_TERMS[budgetType], startingTerms(hourly, bid ?? job.budget));
-  const { control, submit, isSubmitting } = form;
-  const dialog = useLeaveGuard(form);
-
-  const sendTerms = submit(async (terms) => {
-    const { id } = await send({ ...terms, jobId: job.id, freelancerId });
-    if (navigation.isFocused()) navigation.replace(ROUTES.offer, { id });
+  const { control, save, isSubmitting, dialog } = useEditor({
+    schema: OFFER_TERMS[budgetType],
+    values: startingTerms(hourly, bid ?? job.budget),
+    draftKey: `offer:${job.id}:${freelancerId}`,
+    onSave: (terms) => send({ ...terms, jobId: job.id, freelancerId }),
+    leave: ({ id }) => navigation.replace(ROUTES.offer, { id }),
   });
-  const button = { title: 'Send offer', busy: isSubmitting, onPress: sendTerms };
+
+  const button = { title: 'Send offer', busy: isSubmitting, onPress: save };
   const footer = hourly ? (
     <SubmitBar {...button} />
   ) : (

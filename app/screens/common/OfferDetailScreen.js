@@ -19,7 +19,7 @@ export function OfferDetailScreen({ navigation, route }) {
       {(offer) => {
         const state = offerState(offer, now);
         return (
-          <Screen footer={<OfferBar offer={offer} state={state} />}>
+          <Screen footer={!offer.partyDeleted && <OfferBar offer={offer} state={state} />}>
             <Banner {...offerBanner(state, role, offer)} />
             <OfferTerms offer={offer} waiting={state === 'sent'} now={now} />
             <PartyCard

@@ -8,9 +8,9 @@ import { useLeaveGuard } from './useLeaveGuard';
 /**
  * A screen's form that starts from `values`. Its changes are a draft until they are saved or
  * discarded, so they outlast a restart or an ended session. Render `dialog`. `save` calls
- * `onSave`, says `done` and goes back.
+ * `onSave`, says `done` if given, and goes back, or else calls `leave` with what was saved.
  */
-export function useEditor({ schema, values, draftKey, onSave, done }) {
+export function useEditor({ schema, values, draftKey, onSave, done, leave }) {
   const navigation = useNavigation();
   const { drafts } = useSession();
   const [restored] = useState(() => drafts.get(draftKey));
@@ -21,16 +21,22 @@ export function useEditor({ schema, values, draftKey, onSave, done }) {
 
   useEffect(() => {
     function callback({ type, name, values: typed }) {
-      if (type === 'change') drafts.set(draftKey, { ...drafts.get(draftKey), [name]: typed[name] });
+      const draft = drafts.get(draftKey);
+      // A list is kept whole. Adding or removing one of its rows comes with no type.
+      const field = name?.split('.')[0];
+      if (field && (type === 'change' || draft))
+        drafts.set(draftKey, { ...draft, [field]: typed[field] });
     }
     return subscribe({ formState: { values: true }, callback });
   }, [subscribe, drafts, draftKey]);
 
   const save = submit(async (checked) => {
-    await onSave(checked);
+    const saved = await onSave(checked);
     dropDraft();
-    toast.success(done);
-    if (navigation.isFocused()) navigation.goBack();
+    if (done) toast.success(done);
+    if (!navigation.isFocused()) return;
+    if (leave) leave(saved);
+    else navigation.goBack();
   });
 
   return { ...form, save, dialog };

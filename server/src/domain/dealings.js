@@ -29,7 +29,7 @@ export async function findOwn(ctx, kind, user, id) {
 async function namesOf({ db }, ids) {
   const rows = await db
     .selectFrom('users')
-    .select(['id', 'displayName'])
+    .select(['id', 'displayName', 'deletedAt'])
     .where('id', 'in', ids)
     .execute();
   return new Map(rows.map((row) => [row.id, row]));
@@ -44,7 +44,9 @@ export async function withParties(ctx, rows) {
   const freelancers = await namesOf(ctx, distinct(rows, 'freelancerId'));
   return rows.map((row) => {
     const job = jobs.get(row.jobId);
-    return { ...row, job, client: job.client, freelancer: freelancers.get(row.freelancerId) };
+    const { deletedAt, ...freelancer } = freelancers.get(row.freelancerId);
+    const partyDeleted = job.deleted || deletedAt !== null;
+    return { ...row, job, client: job.client, freelancer, partyDeleted };
   });
 }
 

@@ -22,7 +22,7 @@ export function Contract({ id }) {
     <QueryScreen query={useContract(id)}>
       {(contract) => {
         const active = contract.status === 'active';
-        const footer = (
+        const footer = !contract.partyDeleted && (
           <BottomBar note={!online && active && 'Payments and changes need a connection.'}>
             <MessageButton userId={otherParty(role, contract).id} jobId={contract.jobId} />
           </BottomBar>

@@ -42,7 +42,7 @@ export function Milestones({ contract }) {
         <MoveSheet
           key={JSON.stringify(milestone)}
           contract={contract}
-          milestone={milestone}
+          milestone={milestones.find(({ id }) => id === milestone?.id) ?? milestone}
           visible={visible}
           onClose={() => setSheet((sheet) => ({ ...sheet, visible: false }))}
         />

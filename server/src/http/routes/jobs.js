@@ -45,6 +45,7 @@ export const dealingRecord = z.object({
   job: jobRecord,
   client: person,
   freelancer: person,
+  partyDeleted: z.boolean(),
   status: z.string(),
 });
 
