@@ -76,6 +76,8 @@ test("an edit changes only the fields given, and the owner's other devices hear 
 });
 
 const BIDS = {
+  'priced invitation': async (job) =>
+    invite(client, job, await market.freelancer(), { amount: '45' }),
   proposal: (job) => propose(freelancer, job),
   offer: (job) => sendOffer(client, job, freelancer),
 };

@@ -36,7 +36,7 @@ export function JobFields({ control, thenFocus, currency, budgetTypeLocked }) {
           label="Budget type"
           options={BUDGET_TYPES}
           disabled={budgetTypeLocked}
-          hint={budgetTypeLocked && "It can't change now that the job has a proposal or an offer."}
+          hint={budgetTypeLocked && "It can't change now that someone has named a price."}
         />
         <AmountField
           control={control}

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 // GIN reads every word that a prefix starts, so the shortest prefixes are stored as words themselves.
 const SHORT_PREFIXES = [1, 2];
-// Rows that are read before GIN is asked, for each word and operator of a query.
+// Rows that are read before GIN is asked, for each word and operator of a query, up to seven.
 const RECENT = 600;
 
 const start = (token, length) => `${[...token].slice(0, length).join('')}*`;
@@ -30,7 +30,10 @@ export const postgresText = {
     const starts = tokens.flatMap((token) => SHORT_PREFIXES.map((length) => start(token, length)));
     return [...tokens, ...new Set(starts)].join(' ');
   },
-  textQuery: (terms) => terms.map(lexeme).join(' & '),
+  textQuery: (terms) =>
+    terms
+      .map((term) => (term.anyOf ? `(${term.anyOf.map(lexeme).join(' | ')})` : lexeme(term)))
+      .join(' & '),
   textMatches: (name, query) => sql`${sql.table(name)}.words @@ ${query}::tsquery`,
 
   /**
@@ -41,7 +44,7 @@ export const postgresText = {
   newestMatches(name, { query, before, keep, rows }) {
     const table = sql.table(name);
     const matches = sql`words @@ ${unseen(query, 'tsquery')}`;
-    const recent = sql`${sql.lit(RECENT)} * numnode(${unseen(query, 'tsquery')})`;
+    const recent = sql`${sql.lit(RECENT)} * least(numnode(${unseen(query, 'tsquery')}), 7)`;
     const backwards = sql`${table} where rowid < ${unseen(before, 'bigint')} order by rowid desc`;
     return sql`(
       select rowid from (

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+const phrase = ({ token, whole }) => `"${token}"${whole ? '' : '*'}`;
 const textMatches = (name, query) => sql`${sql.table(name)} match ${query}`;
 
 /** The text index on SQLite: FTS5. */
@@ -16,7 +17,10 @@ export const sqliteText = {
   },
 
   textDocument: (tokens) => tokens.join(' '),
-  textQuery: (terms) => terms.map(({ token, whole }) => `"${token}"${whole ? '' : '*'}`).join(' '),
+  textQuery: (terms) =>
+    terms
+      .map((term) => (term.anyOf ? `(${term.anyOf.map(phrase).join(' OR ')})` : phrase(term)))
+      .join(' AND '),
   textMatches,
 
   newestMatches: (name, { query, before, keep, rows }) => sql`(

@@ -1,10 +1,13 @@
 import { sql } from 'kysely';
 import { documentTokens, queryTerms, tag } from './tokens.js';
 
+const tagTerm = (value) => ({ token: tag(value), whole: true });
+
 /**
  * A full-text index whose `rowid` is the `n` of a record. A search starts from the index and
  * takes its order and cursor from `rowid`: SQLite is hundreds of times slower on the record's key.
- * Tags are exact values that a search can require, such as `skill:figma`.
+ * Tags are exact values that a search can require, such as `skill:figma`. Of a list of tags in a
+ * search, one is enough.
  */
 export const textIndex = (name) => ({
   add: ({ db, engine }, documents) =>
@@ -27,7 +30,9 @@ export const textIndex = (name) => ({
     if (text && terms.length === 0) return null;
     return engine.textQuery([
       ...terms,
-      ...tags.map((value) => ({ token: tag(value), whole: true })),
+      ...tags.map((value) =>
+        Array.isArray(value) ? { anyOf: value.map(tagTerm) } : tagTerm(value),
+      ),
     ]);
   },
 

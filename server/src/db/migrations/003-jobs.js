@@ -21,7 +21,7 @@ export async function up({
     // Last, so that SQLite need not read past a long one to filter on the others.
     .addColumn('description', 'text', required)
     .execute();
-  await index('jobs', ['status', 'n', 'budgetType', 'budget']).execute();
+  await index('jobs', ['status', 'n', 'budgetType']).execute();
   await index('jobs', ['clientId', 'n']).execute();
   await createTextIndex('jobSearch', { prefixes: 12 });
 

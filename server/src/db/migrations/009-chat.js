@@ -41,7 +41,7 @@ export async function up({ records, index, createTextIndex, ID, required, starts
   const withFile = (builder) => builder.where(sql.ref('attachmentId'), 'is not', null).execute();
   await withFile(index('messages', ['attachmentId']).unique());
   await withFile(index('messages', ['conversationId', 'n']));
-  await createTextIndex('messageSearch');
+  await createTextIndex('messageSearch', { prefixes: 8 });
 
   await index('notifications', ['refId', 'actorId'])
     .unique()

@@ -46,7 +46,7 @@ export const editJob = (ctx, user, id, form) =>
   transact(ctx, async (tx) => {
     const { budgetType } = await lockOwnJob(tx, user, id);
     if (form.budgetType && form.budgetType !== budgetType && (await isBudgetTypeLocked(tx, id))) {
-      throw conflict("The budget type can't change once a job has a proposal or an offer.");
+      throw conflict("The budget type can't change once someone has named a price.");
     }
     const row = await tx.db
       .updateTable('jobs')

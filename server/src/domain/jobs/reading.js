@@ -43,10 +43,14 @@ export async function listOwnJobs(ctx, user, { status, freelancerId, cursor, lim
   return { ...list, items };
 }
 
-/** A bid or an offer is a rate or a total, and would be misread if the budget type changed. */
+/** A price that someone named is a rate or a total, and would be misread if the budget type changed. */
 export async function isBudgetTypeLocked({ db }, jobId) {
   const on = (table) => db.selectFrom(table).select('id').where('jobId', '=', jobId);
-  return Boolean(await on('proposals').unionAll(on('offers')).limit(1).executeTakeFirst());
+  const priced = on('invitations').where((eb) =>
+    eb('amount', 'is not', null).or('counterAmount', 'is not', null),
+  );
+  const prices = on('proposals').unionAll(on('offers')).unionAll(priced);
+  return Boolean(await prices.limit(1).executeTakeFirst());
 }
 
 async function freelancersView(ctx, user, job) {

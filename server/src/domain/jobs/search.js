@@ -11,16 +11,19 @@ export const jobIndex = textIndex('jobSearch');
 const typeTag = (budgetType) => `type:${budgetType}`;
 const skillTag = (skill) => `skill:${skillKey(skill)}`;
 
-// A job is tagged with each power of two that its budget reaches, so that a search with a high
-// minimum skips the cheaper jobs inside the index.
-const budgetStep = (hundredths) => Math.floor(Math.log2(hundredths));
-const budgetTag = (step) => `budget:${step}`;
-const LOWEST_STEP = 10;
+// One number exceeds another where, after the same leading bits, it has a 1 and the other a 0. So
+// tags for those runs of leading bits let the index apply a minimum budget exactly.
+const BUDGET_BITS = 30;
+function budgetTags(hundredths, bit) {
+  const bits = hundredths.toString(2).padStart(BUDGET_BITS, '0');
+  return [...bits].flatMap((each, place) => (each === bit ? `budget:${bits.slice(0, place)}` : []));
+}
+const tagsOfBudget = (hundredths) => budgetTags(hundredths, '1');
+const tagsReaching = (minimum) => budgetTags(minimum - 1, '0');
 
 export function indexJob(tx, job) {
   const skills = JSON.parse(job.skills);
-  const tags = [typeTag(job.budgetType), ...skills.map(skillTag)];
-  for (let step = LOWEST_STEP; step <= budgetStep(job.budget); step++) tags.push(budgetTag(step));
+  const tags = [typeTag(job.budgetType), ...skills.map(skillTag), ...tagsOfBudget(job.budget)];
   return jobIndex.add(tx, [
     { n: job.n, text: [job.title, job.description, ...skills].join(' '), tags },
   ]);
@@ -37,7 +40,6 @@ const openJobs = prepared((db, $, engine) => {
       [
         eb('jobs.clientId', 'not in', blockedWith(db, $.userId)),
         $.budgetType && eb('jobs.budgetType', '=', $.budgetType),
-        $.minBudget && eb('jobs.budget', '>=', $.minBudget),
       ].filter(Boolean),
     );
   const rows = db
@@ -68,8 +70,7 @@ const openJobs = prepared((db, $, engine) => {
 
 export async function searchJobs(ctx, user, { q, skill, budgetType, cursor, limit, ...filters }) {
   const minBudget = storedAmount(filters.minBudget);
-  const step = budgetStep(minBudget);
-  const tags = [skill && skillTag(skill), step >= LOWEST_STEP && budgetTag(step)].filter(Boolean);
+  const tags = [skill && skillTag(skill), minBudget && tagsReaching(minBudget)].filter(Boolean);
   let query;
   if (q || tags.length > 0) {
     query = jobIndex.query(ctx, q, budgetType ? [...tags, typeTag(budgetType)] : tags);
@@ -79,7 +80,6 @@ export async function searchJobs(ctx, user, { q, skill, budgetType, cursor, limi
     userId: user.id,
     query,
     budgetType,
-    minBudget,
     before: cursor?.[0],
     rows: limit + 1,
   });
