@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { ICON_FONT } from './components/common/Icon';
 import { PhoneColumn } from './components/common/PhoneColumn';
 import { ToastHost } from './components/common/ToastHost';
 import { SessionProvider } from './context/session';
+import { createLinking } from './navigation/linking';
 import { RootNavigator } from './navigation/RootNavigator';
 
 SplashScreen.preventAutoHideAsync();
@@ -26,12 +27,8 @@ function AfterFonts({ children }) {
   return loaded || failure ? children : null;
 }
 
-function HideSplash() {
-  useEffect(() => void SplashScreen.hideAsync(), []);
-  return null;
-}
-
 export function App() {
+  const [linkingFor] = useState(createLinking);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -41,8 +38,7 @@ export function App() {
             <PhoneColumn>
               <ErrorBoundary onError={SplashScreen.hideAsync}>
                 <SessionProvider>
-                  <HideSplash />
-                  <RootNavigator />
+                  <RootNavigator linkingFor={linkingFor} onReady={SplashScreen.hideAsync} />
                 </SessionProvider>
               </ErrorBoundary>
               <ToastHost />

@@ -13,7 +13,7 @@ export function useOpenConversation() {
   });
   const open = (about) =>
     mutate(about, {
-      onSuccess: ({ id }) => navigation.navigate(ROUTES.conversation, { id }, { pop: true }),
+      onSuccess: ({ id }) => navigation.navigate(ROUTES.conversation, { id }),
       onError: toast.failure,
     });
   return { open, isPending };

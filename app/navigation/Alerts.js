@@ -7,6 +7,7 @@ import { useOnline } from '../hooks/useOnline';
 import { deviceAlerts } from '../services/push/deviceAlerts';
 import { destinationOf, notificationIcon } from '../utils/notifications';
 import { hideToast, hideToastAbout, toast } from '../utils/toast';
+import { useNews } from '../utils/useNews';
 
 const isInFront = () => focusManager.isFocused();
 
@@ -37,10 +38,12 @@ export function Alerts({ navigation }) {
   useEffect(() => hideToastAbout(subjectId), [subjectId]);
   // The PushService reads the alert switches from the account, so it is kept fresh.
   useMe();
+  // Every screen has its own Offline banner, so it is announced here, once.
+  useNews(useOnline() ? 'Back online' : 'Offline');
 
   function open(notification) {
     const { name, params } = destinationOf(notification);
-    navigation.navigate(name, params, { pop: true });
+    navigation.navigate(name, params);
   }
 
   const announce = useEffectEvent((notification) => {

@@ -11,8 +11,8 @@ import { colors } from '../styles/tokens';
 import { Alerts } from './Alerts';
 import { withHeader } from './AppHeader';
 import { guardScreen } from './guardScreen';
-import { linkingFor } from './linking';
 import { SIGN_IN_SCREENS, STACKS } from './screens';
+import { recordOf, returnToOpenScreens } from './stackRules';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
@@ -20,26 +20,28 @@ const Stack = createNativeStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 const NO_HEADER = { headerShown: false };
 
-// Another record of the same kind is another screen, with a state of its own.
-const recordOf = ({ params }) => params?.id ?? params?.jobId;
-
 const toScreen = ({ name, component, title }) => (
   <Stack.Screen key={name} name={name} component={component} options={{ title }} getId={recordOf} />
 );
 
-export function RootNavigator() {
+export function RootNavigator({ linkingFor, onReady }) {
   const role = useSession()?.role;
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
+
+  function start() {
+    setReady(true);
+    onReady();
+  }
+
   return (
-    <NavigationContainer
-      ref={navigation}
-      theme={THEME}
-      linking={linkingFor(role)}
-      onReady={() => setReady(true)}
-    >
+    <NavigationContainer ref={navigation} theme={THEME} linking={linkingFor(role)} onReady={start}>
       {role ? (
-        <Stack.Navigator screenOptions={withHeader} screenLayout={guardScreen}>
+        <Stack.Navigator
+          screenOptions={withHeader}
+          screenLayout={guardScreen}
+          UNSTABLE_router={returnToOpenScreens}
+        >
           <Stack.Screen name={ROUTES.tabs} component={Tabs} options={NO_HEADER} />
           {STACKS[role].map(toScreen)}
         </Stack.Navigator>

@@ -1,10 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { CountBadge } from '../components/common/CountBadge';
 import { Icon } from '../components/common/Icon';
 import { Tap } from '../components/common/Tap';
 import { Text } from '../components/common/Text';
 import { layout } from '../styles/layout';
 import { colors, size, space } from '../styles/tokens';
+
+// VoiceOver knows tabs only by the trait of the view that holds them.
+const BAR_ROLE = Platform.select({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 function Tab({ title, icon, count, selected, onPress }) {
   const color = selected ? 'brand' : 'muted';
@@ -13,6 +19,9 @@ function Tab({ title, icon, count, selected, onPress }) {
       role="tab"
       aria-selected={selected}
       label={count ? `${title}, ${count} waiting` : title}
+      // The title has no room to grow. With large text, iOS magnifies it on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
       style={[layout.centred, styles.tab]}
       onPress={onPress}
     >
@@ -33,7 +42,7 @@ export function TabBar({ state, descriptors, navigation, insets, counts }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View {...BAR_ROLE} collapsable={false} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, place) => (
         <Tab
           key={route.key}

@@ -45,6 +45,10 @@ export function watchForeground({ chat, signal }) {
     chat.setForeground(inFront);
   }
   report(AppState.currentState);
-  const subscription = AppState.addEventListener('change', report);
+  const subscription = AppState.addEventListener('change', (state) => {
+    report(state);
+    // A suspended app hears of no change to the network.
+    if (state === 'active') NetInfo.refresh();
+  });
   signal.addEventListener('abort', () => subscription.remove());
 }

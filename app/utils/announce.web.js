@@ -12,3 +12,6 @@ export function announce(text) {
   line.textContent = text;
   setTimeout(() => line.remove(), KEPT_FOR);
 }
+
+// A browser reads out alerts and live regions by itself.
+export const announceShown = () => {};

@@ -1,5 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { announceShown } from './announce';
 
 const SHOWN_FOR = { success: 3000, notice: 5000, error: 6000 };
 
@@ -9,7 +9,7 @@ function show(type, text, { detail, icon, onPress, about } = {}) {
   const toast = { type, text1: text, text2: detail, props: { icon, onPress } };
   current = { toast, about, until: Date.now() + SHOWN_FOR[type] };
   resumeToast();
-  AccessibilityInfo.announceForAccessibility([text, detail].filter(Boolean).join('. '));
+  announceShown([text, detail].filter(Boolean).join('. '));
 }
 
 /** Shows the current toast in whichever host is now on top, for what is left of its time. */

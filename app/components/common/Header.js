@@ -31,7 +31,7 @@ export function Header({ title, middle, end, onBack, offline }) {
         <View style={styles.side}>{end}</View>
       </View>
       {offline && (
-        <View role="alert" accessible aria-live="polite" style={styles.offline}>
+        <View role="alert" accessible style={styles.offline}>
           <Icon name="cloud-offline-outline" size={size.iconSmall} color="pending" />
           <Text variant="tag" color="pending">
             Offline

@@ -10,7 +10,7 @@ import { ToastHost } from './ToastHost';
 
 /** The modal layer under sheets and dialogs. A tap outside, Escape and Android's Back close it. */
 export function Overlay({ visible, label, place, onClose, onDismiss, children }) {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const navigation = use(NavigationContext);
   // A tapped banner or alert opens another screen, which a modal would go on covering.
   useEffect(
@@ -29,10 +29,13 @@ export function Overlay({ visible, label, place, onClose, onDismiss, children })
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <GestureHandlerRootView onAccessibilityEscape={onClose}>
+      {/* A view that is flattened away would not hear VoiceOver's escape gesture. */}
+      <GestureHandlerRootView collapsable={false} onAccessibilityEscape={onClose}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
         <KeyboardAvoidingView
           behavior="padding"
+          // The keyboard covers the room that a sheet leaves for the home bar.
+          keyboardVerticalOffset={-bottom}
           style={[styles.column, { justifyContent: place, paddingTop: top + space.xl }]}
         >
           {children}

@@ -15,6 +15,8 @@ export function Screen({ footer, contentStyle, children }) {
         tabIndex={0}
         bottomOffset={(footer ? footerHeight : 0) + space.xxl}
         keyboardShouldPersistTaps="handled"
+        // On iOS, a number pad and a long text have no key that closes the keyboard.
+        keyboardDismissMode="interactive"
         contentContainerStyle={[
           styles.content,
           !footer && { paddingBottom: space.lg + bottom },

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { size } from '../../styles/tokens';
+import { keyProps } from './keyProps';
 
 /** Anything that can be pressed: a button unless `role` says otherwise, and big enough for a thumb. */
 export function Tap({ label, style, ...props }) {
@@ -8,6 +9,7 @@ export function Tap({ label, style, ...props }) {
       role="button"
       aria-label={label}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...keyProps(props)}
       {...props}
     />
   );

@@ -4,6 +4,7 @@ import { colors, radius, space } from '../../styles/tokens';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useWhenGone } from './useWhenGone';
 
 /**
  * Gives `[confirm, dialog]`. Render `dialog`; `confirm({ title, text, action, cancel, destructive })`
@@ -12,12 +13,13 @@ import { Text } from './Text';
  */
 export function useConfirm() {
   const [question, setQuestion] = useState(null);
+  const { whenGone, onDismiss } = useWhenGone();
   const confirm = (asked) =>
     new Promise((resolve) => setQuestion({ ...asked, resolve, open: true }));
 
   function answer(agreed) {
     setQuestion({ ...question, open: false });
-    question.resolve(agreed);
+    whenGone(() => question.resolve(agreed));
   }
 
   const dialog = question && (
@@ -26,6 +28,7 @@ export function useConfirm() {
       label={question.title}
       place="center"
       onClose={() => answer(false)}
+      onDismiss={onDismiss}
     >
       <View style={styles.dialog}>
         <Text role="heading" aria-level={2} variant="title">

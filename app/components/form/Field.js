@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { colors, radius, size, space } from '../../styles/tokens';
+import { announceShown } from '../../utils/announce';
 import { Text } from '../common/Text';
 
 export function FieldError({ message }) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useEffect(() => announceShown(message), [message]);
   return (
     <Text role="alert" variant="small" color="dangerDeep" style={layout.shrink}>
       {message}

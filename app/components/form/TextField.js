@@ -32,6 +32,7 @@ export function TextField({ control, name, label, hint, icon, counted, style, ..
         ref={ref}
         label={label}
         invalid={fieldState.invalid}
+        accessibilityHint={fieldState.error?.message ?? (hint || undefined)}
         start={icon && <Icon name={icon} color="muted" />}
         value={text}
         onChangeText={onChange}

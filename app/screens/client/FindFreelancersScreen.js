@@ -39,7 +39,7 @@ export function FindFreelancersScreen({ route, navigation }) {
             small
             kind="plain"
             title={`Invited (${invitationCount})`}
-            onPress={() => navigation.navigate(ROUTES.invited, { jobId }, { pop: true })}
+            onPress={() => navigation.navigate(ROUTES.invited, { jobId })}
           />
         )}
       </SectionTitle>

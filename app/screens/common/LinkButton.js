@@ -4,5 +4,5 @@ import { Button } from '../../components/common/Button';
 /** A button that goes to the screen `to`, or back to it if it is already open underneath. */
 export function LinkButton({ to, params, ...button }) {
   const navigation = useNavigation();
-  return <Button onPress={() => navigation.navigate(to, params, { pop: true })} {...button} />;
+  return <Button onPress={() => navigation.navigate(to, params)} {...button} />;
 }

@@ -25,7 +25,7 @@ export function OfferDetailScreen({ navigation, route }) {
             <PartyCard
               deal={offer}
               role={role}
-              onOpenJob={() => navigation.push(ROUTES.job, { id: offer.jobId })}
+              onOpenJob={() => navigation.navigate(ROUTES.job, { id: offer.jobId })}
             />
           </Screen>
         );

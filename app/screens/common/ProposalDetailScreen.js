@@ -42,7 +42,7 @@ function Proposal({ proposal, navigation }) {
             icon="briefcase-outline"
             title="View job"
             detail={received ? job.title : `Posted by ${job.client.displayName}`}
-            onPress={() => navigation.navigate(ROUTES.job, { id: job.id }, { pop: true })}
+            onPress={() => navigation.navigate(ROUTES.job, { id: job.id })}
           />
         </Card>
       )}

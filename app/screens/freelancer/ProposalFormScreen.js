@@ -28,8 +28,8 @@ function ProposalForm({ job, bar, navigation }) {
   });
 
   function openSubject() {
-    if (invitation) navigation.navigate(ROUTES.invitation, { id: invitation.id }, { pop: true });
-    else navigation.navigate(ROUTES.job, { id: job.id }, { pop: true });
+    if (invitation) navigation.navigate(ROUTES.invitation, { id: invitation.id });
+    else navigation.navigate(ROUTES.job, { id: job.id });
   }
 
   return (

@@ -1,9 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
+import { LogBox } from 'react-native';
 
 const CHANNEL = 'activity';
 // Android reports "denied" before it has ever asked, so the app keeps its own note.
 const ASKED = 'askedToAlert';
+
+// In Expo Go the library warns that remote push is missing, which this app does not use.
+LogBox.ignoreLogs([/expo-notifications.*Expo Go/]);
+
+// Under Control Centre or a system dialog the app still counts as in front, and would get no alert.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
 
 /** The system's own alerts, raised by the app itself while it runs behind another. */
 export const deviceAlerts = {

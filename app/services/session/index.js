@@ -28,6 +28,15 @@ export function createAuth() {
     state.set({ ready: true, session, expired: false });
   }
 
+  async function resume() {
+    const [token, lastUser] = await Promise.all([
+      credentials.readToken(),
+      credentials.readLastUser(),
+    ]);
+    // The keychain can outlive an uninstall. The note of the last user cannot.
+    if (ownerOf(token) === lastUser) await open(token);
+  }
+
   async function enter({ token, user }) {
     await leaving;
     const lastUser = await credentials.readLastUser();
@@ -56,15 +65,8 @@ export function createAuth() {
     getState: state.get,
     subscribe: state.subscribe,
 
-    async start() {
-      const [token, lastUser] = await Promise.all([
-        credentials.readToken(),
-        credentials.readLastUser(),
-      ]);
-      // The keychain can outlive an uninstall. The note of the last user cannot.
-      if (ownerOf(token) === lastUser) await open(token);
-      else state.set({ ready: true, session: null, expired: false });
-    },
+    // Storage that cannot be read leads to Sign in, where it would otherwise hold the splash screen.
+    start: () => resume().finally(() => state.set({ ...state.get(), ready: true })),
     stop: () => state.get().session?.close(),
 
     signIn: async (form) => enter(await account.signIn(form)),

@@ -26,6 +26,7 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
+  setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => null),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getPermissionsAsync: jest.fn(async () => ({ granted: true })),
@@ -43,7 +44,7 @@ jest.mock('@react-native-community/datetimepicker', () => {
   };
 });
 
-// The presets' own stand-ins predate these calls, and never report that a modal has left.
+// The presets' own stand-ins predate these calls, and never report, as iOS does, that a modal has left.
 Object.defineProperty(require('react-native').NativeModules, 'ImageLoader', {
   value: {
     getSize: async () =>
@@ -54,7 +55,7 @@ Object.defineProperty(require('react-native').NativeModules, 'ImageLoader', {
 jest.mock('react-native/Libraries/Modal/Modal', () => {
   const { createElement, useEffect, useEffectEvent } = require('react');
   function Modal({ visible, onDismiss, ...props }) {
-    const dismissed = useEffectEvent(() => onDismiss?.());
+    const dismissed = useEffectEvent(() => process.env.EXPO_OS === 'ios' && onDismiss?.());
     useEffect(() => (visible ? () => dismissed() : undefined), [visible]);
     return visible ? createElement('Modal', props) : null;
   }

@@ -38,7 +38,7 @@ export function Contract({ id }) {
             <PartyCard
               deal={contract}
               role={role}
-              onOpenJob={() => navigation.push(ROUTES.job, { id: contract.jobId })}
+              onOpenJob={() => navigation.navigate(ROUTES.job, { id: contract.jobId })}
             >
               {active && <EndContractRow contract={contract} />}
             </PartyCard>

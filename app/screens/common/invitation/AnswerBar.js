@@ -23,7 +23,7 @@ function Answers({ invitation, state }) {
   // Fetched ahead, so that Accept opens the form at once.
   useJob(jobId);
 
-  const openForm = () => navigation.navigate(ROUTES.proposalForm, { jobId }, { pop: true });
+  const openForm = () => navigation.navigate(ROUTES.proposalForm, { jobId });
   const accept = () => accepting.run(id, () => navigation.isFocused() && openForm());
   const yes = canMoveInvitation('accept', 'freelancer', state)
     ? { title: 'Accept', icon: 'checkmark-circle-outline', disabled: !online, onPress: accept }

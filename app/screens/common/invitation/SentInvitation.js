@@ -28,7 +28,7 @@ export function SentInvitation({ invitation }) {
     label: 'Seen',
     value: seenAt ? timeAgo(seenAt, now) : 'Not yet',
   };
-  const to = (route, params) => () => navigation.navigate(route, params, { pop: true });
+  const to = (route, params) => () => navigation.navigate(route, params);
   const showNew = ({ id }) =>
     navigation.isFocused() && navigation.replace(ROUTES.invitation, { id });
 
