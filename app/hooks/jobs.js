@@ -1,6 +1,8 @@
 import { MINUTE } from '@freelancer-client-work/rules';
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useSession } from '../context/session';
+import { newId } from '../services/ids';
 import { newestRow, useAction, useList, useRecord } from './queries';
 
 // Nothing announces other people's new jobs, so the feed is fetched whenever it comes into view.
@@ -27,7 +29,12 @@ export function useJobOrRow(id) {
   return row ? { ...query, data: { ...row, partial: true } } : query;
 }
 
-export const usePostJob = () => useAction('job', useSession().api.jobs.post);
+/** The job's id is made here, so that trying again after a lost reply posts no second job. */
+export function usePostJob() {
+  const { api } = useSession();
+  const [id] = useState(newId);
+  return useAction('job', (job) => api.jobs.post({ ...job, id }));
+}
 
 export function useEditJob(id) {
   const { api } = useSession();

@@ -24,6 +24,9 @@
         display: flex !important;
         visibility: hidden;
       }
+      textarea {
+        field-sizing: content;
+      }
       /* A field shows its focus with its own border. */
       input:focus,
       textarea:focus {

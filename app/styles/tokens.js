@@ -100,4 +100,4 @@ export const shadows = {
   raised: '0 6px 18px rgba(21, 44, 79, 0.22)',
 };
 
-export const motion = { quick: 180, slow: 900 };
+export const motion = { quick: 180, slow: 900, doubleTap: 400 };

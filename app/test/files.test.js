@@ -151,7 +151,7 @@ if (Platform.OS === 'android') {
     fileSystem.pickDirectoryAsync.mockResolvedValueOnce(folder);
     await tap('Save or share quote.pdf');
     await tap(/Save$/);
-    await sees('File saved');
+    await sees('File saved.');
     expect(await new File(folder, 'quote.pdf').text()).toBe(String(PDF));
   });
 }

@@ -157,3 +157,17 @@ test("My Jobs lists a client's own, newest first, without counting withdrawn pro
   );
   assert.equal((await owner.get('/me/jobs?status=open')).items.length, 2);
 });
+
+test('a job posted again under its id is one job, with the newer words', async () => {
+  const [owner, other] = await Promise.all([market.client(), market.client()]);
+  const id = randomUUID();
+  await Promise.all([postJob(owner, { id }), postJob(owner, { id })]);
+  await postJob(owner, { id, title: 'Logo, second thoughts' });
+  await refused(other.call('POST', '/jobs', { ...JOB, id }), 404);
+
+  const { items } = await owner.get('/me/jobs');
+  assert.deepEqual(
+    items.map((job) => [job.id, job.title]),
+    [[id, 'Logo, second thoughts']],
+  );
+});

@@ -31,7 +31,7 @@ export function RoleField({ control }) {
               <Text variant="heading" color={on ? 'onBrand' : 'text'}>
                 {title}
               </Text>
-              <Text variant="small" color={on ? 'onBrandMuted' : 'muted'}>
+              <Text variant="small" color={on ? 'onBrandMuted' : 'muted'} centred>
                 {text}
               </Text>
             </Tap>
@@ -43,9 +43,10 @@ export function RoleField({ control }) {
 }
 
 const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', gap: space.md },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   choice: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '45%',
     alignItems: 'center',
     padding: space.md,
     borderRadius: radius.control,

@@ -38,7 +38,6 @@ export function Composer({ ref, text, type, staged, reply, cancelReply, problem,
   const hasFiles = staged.files.length > 0;
   // It can be pressed either way, and then says what is wrong.
   const ready = (length > 0 || hasFiles) && length <= MESSAGE_LENGTH;
-  const { style, ...keys } = inputProps({ send, cancelReply });
 
   return (
     <>
@@ -67,8 +66,8 @@ export function Composer({ ref, text, type, staged, reply, cancelReply, problem,
           onChangeText={type}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={[styles.input, focused && styles.focused, style]}
-          {...keys}
+          style={[styles.input, focused && styles.focused]}
+          {...inputProps({ send, cancelReply })}
         />
         <Tap
           label="Send"

@@ -1,10 +1,9 @@
 // Safari ends a composition before it reports the Enter that confirmed it.
 const COMPOSING = 229;
 
-/** Enter sends, Shift+Enter breaks the line, Escape drops the quote, and the input grows. */
+/** Enter sends, Shift+Enter breaks the line, and Escape drops the quote. */
 export const inputProps = ({ send, cancelReply }) => ({
   rows: 1,
-  style: { fieldSizing: 'content' },
   onKeyPress(event) {
     const { key, keyCode, shiftKey, isComposing } = event.nativeEvent;
     if (isComposing || keyCode === COMPOSING) return;

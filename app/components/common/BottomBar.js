@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../styles/tokens';
+import { DoubleTapShield } from './DoubleTapShield';
 import { Text } from './Text';
 
 /** A screen's main actions. `note` says why they are disabled, when they are. */
@@ -14,6 +15,7 @@ export function BottomBar({ note, children }) {
         </Text>
       )}
       {children}
+      <DoubleTapShield />
     </View>
   );
 }

@@ -16,7 +16,7 @@ const KINDS = {
   disabled: { color: 'muted', backgroundColor: colors.border },
 };
 
-/** `label` names it for screen readers where `title` alone is not enough. `grow` shares a row. */
+/** `label` names it for screen readers where `title` alone is not enough. `grow` shares a wrapping row. */
 export function Button({
   title,
   icon,
@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   small: { minHeight: size.touch, paddingHorizontal: space.md },
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   gradient: { position: 'absolute', inset: 0, borderRadius: radius.control },
 });

@@ -6,22 +6,15 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const CORNER_TO_CORNER = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
-// Such as a large amount, which at full size would break in the middle on a small phone.
-const LONG_WORD = /\S{9}/;
 
-function Fact({ icon, label, value, first }) {
+function Fact({ icon, label, value }) {
   return (
-    <View accessible style={[styles.fact, !first && styles.divided]}>
+    <View accessible style={styles.fact}>
       {icon && <Icon name={icon} size={size.iconSmall} color="gold" />}
       <Text variant="caption" color="onBrandMuted" centred>
         {label}
       </Text>
-      <Text
-        variant={LONG_WORD.test(value) ? 'tag' : 'label'}
-        color="onBrand"
-        centred
-        style={styles.value}
-      >
+      <Text variant="label" color="onBrand" centred style={styles.value}>
         {value}
       </Text>
     </View>
@@ -42,8 +35,8 @@ export function Hero({ badges, title, subtitle, facts, children }) {
       </View>
       {facts && (
         <View style={styles.facts}>
-          {facts.map((fact, place) => (
-            <Fact key={fact.label} first={place === 0} {...fact} />
+          {facts.map((fact) => (
+            <Fact key={fact.label} {...fact} />
           ))}
         </View>
       )}
@@ -70,11 +63,14 @@ const styles = StyleSheet.create({
   },
   facts: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.md,
+    overflow: 'hidden',
     paddingVertical: space.md,
     borderRadius: radius.control,
     backgroundColor: colors.glass,
   },
-  // A long amount widens its column, rather than breaking between digits.
+  // A long amount widens its column or takes a new row, rather than breaking between digits.
   fact: {
     flexGrow: 1,
     flexShrink: 1,
@@ -82,7 +78,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xxs,
     paddingHorizontal: space.xs,
+    // The first divider of each row falls outside the strip.
+    marginLeft: -1,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.glass,
   },
   value: { maxWidth: '100%' },
-  divided: { borderLeftWidth: 1, borderLeftColor: colors.glass },
 });

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space } from '../../styles/tokens';
+import { DoubleTapShield } from './DoubleTapShield';
 import { ToastHost } from './ToastHost';
 
 /** The modal layer under sheets and dialogs. A tap outside, Escape and Android's Back close it. */
@@ -40,6 +41,7 @@ export function Overlay({ visible, label, place, onClose, onDismiss, children })
         >
           {children}
         </KeyboardAvoidingView>
+        <DoubleTapShield />
         {visible && <ToastHost />}
       </GestureHandlerRootView>
     </Modal>

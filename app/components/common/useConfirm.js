@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../styles/tokens';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
@@ -30,7 +30,7 @@ export function useConfirm() {
       onClose={() => answer(false)}
       onDismiss={onDismiss}
     >
-      <View style={styles.dialog}>
+      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
         <Text role="heading" aria-level={2} variant="title">
           {question.title}
         </Text>
@@ -47,7 +47,7 @@ export function useConfirm() {
           title={question.cancel ?? 'Cancel'}
           onPress={() => answer(false)}
         />
-      </View>
+      </ScrollView>
     </Overlay>
   );
   return [confirm, dialog];
@@ -55,11 +55,11 @@ export function useConfirm() {
 
 const styles = StyleSheet.create({
   dialog: {
-    gap: space.sm,
+    flexGrow: 0,
     margin: space.xl,
-    padding: space.xl,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  content: { gap: space.sm, padding: space.xl },
   text: { marginBottom: space.md },
 });

@@ -9,7 +9,7 @@ export function PartyCard({ deal, role, onOpenJob, children }) {
     <Card title={role === 'client' ? 'Freelancer' : 'Client'}>
       <PersonRow name={otherParty(role, deal).displayName} />
       {!deal.job.deleted && (
-        <LinkRow icon="briefcase-outline" title="View the job" onPress={onOpenJob} />
+        <LinkRow icon="briefcase-outline" title="View job" onPress={onOpenJob} />
       )}
       {children}
     </Card>

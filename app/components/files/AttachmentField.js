@@ -20,7 +20,7 @@ export function AttachmentField({ attachment: { staged, upload, cancel } }) {
       {file ? (
         <StagedFile file={file} staged={staged} transfer={transfer} />
       ) : (
-        <View style={layout.row}>
+        <View style={layout.wrap}>
           <Button
             {...look}
             icon="image-outline"

@@ -1,5 +1,4 @@
 import { useController } from 'react-hook-form';
-import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { DatePicker } from './DatePicker';
 import { Field, InputBox } from './Field';
@@ -11,7 +10,6 @@ export function DateField({ control, name, label, hint, style }) {
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message} style={style}>
       <InputBox invalid={fieldState.invalid}>
-        <Icon name="calendar-outline" color="muted" />
         <DatePicker label={label} value={value} onChange={onChange} />
         {Boolean(value) && (
           <IconButton

@@ -5,6 +5,7 @@ import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { colors } from '../../styles/tokens';
 import { formatDate, toCalendarDate } from '../../utils/dates';
 import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
 import { Sheet } from '../common/Sheet';
 import { Tap } from '../common/Tap';
 import { Text } from '../common/Text';
@@ -29,6 +30,7 @@ export function DatePicker({ label, value, onChange }) {
   const text = value ? formatDate(value) : 'Pick a date';
   return (
     <>
+      <Icon name="calendar-outline" color="muted" />
       <Tap label={`${label}: ${text}`} style={styles.value} onPress={open}>
         <Text variant="large" color={value ? 'text' : 'muted'}>
           {text}

@@ -24,7 +24,7 @@ export function Field({ label, hint, error, aside, style, children }) {
       {children}
       {Boolean(error || hint || aside) && (
         <View style={styles.below}>
-          <View style={layout.fill}>
+          <View style={styles.remark}>
             {error ? (
               <FieldError message={error} />
             ) : (
@@ -53,7 +53,13 @@ export function InputBox({ focused, invalid, children }) {
 
 const styles = StyleSheet.create({
   field: { gap: space.xs + space.xxs },
-  below: { flexDirection: 'row', gap: space.sm },
+  below: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+  },
+  remark: { flexGrow: 1, flexShrink: 1 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

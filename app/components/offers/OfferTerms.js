@@ -17,7 +17,7 @@ export function OfferTerms({ offer, waiting, now }) {
   return (
     <>
       <Hero
-        badges={<Badge label={BUDGET_TYPES[rate ? 'hourly' : 'fixed']} />}
+        badges={<Badge icon="pricetag-outline" label={BUDGET_TYPES[rate ? 'hourly' : 'fixed']} />}
         title={job.title}
         facts={facts.filter(Boolean)}
       />

@@ -21,7 +21,7 @@ export function FreelancerProfileScreen({ route, navigation }) {
 
   const footer = (
     <BottomBar>
-      <View style={layout.row}>
+      <View style={layout.wrap}>
         <MessageButton grow userId={id} jobId={jobId} />
         <LinkButton grow title="Invite to job" to={ROUTES.invite} params={pair} />
       </View>

@@ -1,18 +1,17 @@
 import { Button } from '../../components/common/Button';
-import { useOnline } from '../../hooks/useOnline';
 import { useOpenConversation } from '../../hooks/useOpenConversation';
 
 /** Opens the conversation with `userId`, about `jobId` if there is one. */
 export function MessageButton({ userId, jobId, ...button }) {
-  const { open, isPending } = useOpenConversation();
+  const { open, canOpen, isPending } = useOpenConversation({ userId, jobId });
   return (
     <Button
       kind="secondary"
       icon="chatbubble-ellipses-outline"
       title="Message"
-      disabled={!useOnline()}
+      disabled={!canOpen}
       busy={isPending}
-      onPress={() => open({ userId, jobId })}
+      onPress={open}
       {...button}
     />
   );

@@ -16,14 +16,14 @@ import { useDebounced } from '../../utils/useDebounced';
 import { useNow } from '../../utils/useNow';
 
 const HOW_TO_START = {
-  client: 'Open a freelancer’s profile or proposal, and tap Message.',
+  client: "Open a freelancer's profile or proposal, and tap Message.",
   freelancer: 'Clients can write to you here, and you can ask about any invitation or offer.',
 };
 
 const NO_MATCH = {
   icon: 'search-outline',
   title: 'Nothing found',
-  text: 'Try a name, a job, a word from a message or a file’s name.',
+  text: "Try a name, a job, a word from a message or a file's name.",
 };
 
 function Conversation({ conversation, now, onOpen }) {

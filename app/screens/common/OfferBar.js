@@ -57,8 +57,8 @@ export function OfferBar({ offer, state }) {
   const openContract = ({ contractId }) => navigation.replace(ROUTES.contract, { id: contractId });
 
   function startContract(accepted) {
-    toast.success('Offer accepted');
-    openContract(accepted);
+    toast.success('Offer accepted.');
+    if (navigation.isFocused()) openContract(accepted);
   }
 
   async function askToWithdraw() {
@@ -79,7 +79,7 @@ export function OfferBar({ offer, state }) {
         kind={state === 'sent' ? 'primary' : 'secondary'}
       />
       {can('accept') && (
-        <View style={layout.row}>
+        <View style={layout.wrap}>
           <Button
             grow
             kind="reject"
@@ -108,7 +108,7 @@ export function OfferBar({ offer, state }) {
           onPress={askToWithdraw}
         />
       )}
-      {state === 'accepted' && <Button title="Open contract" onPress={() => openContract(offer)} />}
+      {state === 'accepted' && <Button title="View contract" onPress={() => openContract(offer)} />}
       {lapsed && role === 'client' && offer.job.status === 'open' && (
         <Button
           title="Send a new offer"

@@ -43,7 +43,7 @@ export function OwnJob({ job }) {
           onPress={to(ROUTES.findFreelancers)}
         />
       )}
-      <View style={layout.row}>
+      <View style={layout.wrap}>
         <Button
           grow
           kind="secondary"

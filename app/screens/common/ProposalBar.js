@@ -75,7 +75,7 @@ export function ProposalBar({ proposal }) {
   return (
     <BottomBar note={!online && hasRow && 'You need a connection for this.'}>
       {hasRow && (
-        <View style={layout.row}>
+        <View style={layout.wrap}>
           {moves.map((move) => (
             <Move key={move} move={move} id={id} />
           ))}

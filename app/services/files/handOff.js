@@ -20,7 +20,7 @@ async function save(uri, { mimeType }) {
   const copy = new File(uri);
   // The system numbers the name if it is taken.
   await folder.createFile(copy.name, mimeType).write(await copy.bytes());
-  return 'File saved';
+  return 'File saved.';
 }
 
 /**

@@ -25,12 +25,12 @@ export function EndContractRow({ contract }) {
   async function askToEnd() {
     const agreed = await confirm({
       title: 'End this contract?',
-      text: `${consequence(role, contract)} This cannot be undone.`,
+      text: `${consequence(role, contract)} This can't be undone.`,
       action: 'End it',
       cancel: 'Keep it',
       destructive: true,
     });
-    if (agreed) end.run(contract.id, () => toast.success('Contract ended'));
+    if (agreed) end.run(contract.id, () => toast.success('Contract ended.'));
   }
 
   return (

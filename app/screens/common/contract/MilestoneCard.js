@@ -46,7 +46,7 @@ export function MilestoneCard({ milestone, contract, onOpen }) {
     const amount = formatMoney(milestone.amount, currency);
     const agreed = await confirm({
       title: `Approve “${title}”?`,
-      text: `${amount} will be released to ${contract.freelancer.displayName}. This cannot be undone.`,
+      text: `${amount} will be released to ${contract.freelancer.displayName}. This can't be undone.`,
       action: `Release ${amount}`,
     });
     if (agreed) approve.run();
@@ -74,7 +74,7 @@ export function MilestoneCard({ milestone, contract, onOpen }) {
         </Text>
       )}
       {can('fund') && (
-        <View style={layout.row}>
+        <View style={layout.wrap}>
           <Button small grow icon="card-outline" title="Fund" {...opens('fund')} />
           {can('edit') && (
             <>
@@ -93,8 +93,14 @@ export function MilestoneCard({ milestone, contract, onOpen }) {
       )}
       {can('submit') && <Button small title="Submit work" {...opens('submit')} />}
       {can('approve') && (
-        <View style={layout.row}>
-          <Button small kind="secondary" title="Request changes" {...opens('requestChanges')} />
+        <View style={layout.wrap}>
+          <Button
+            small
+            grow
+            kind="secondary"
+            title="Request changes"
+            {...opens('requestChanges')}
+          />
           <Button
             small
             grow

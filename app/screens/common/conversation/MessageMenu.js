@@ -16,7 +16,7 @@ import { FormSheet } from '../FormSheet';
 
 const DELETE_QUESTION = {
   title: 'Delete for both?',
-  text: 'The message, its file and any quotes of it are removed for both of you. This cannot be undone.',
+  text: "The message, its file and any quotes of it are removed for both of you. This can't be undone.",
   action: 'Delete',
   destructive: true,
 };
@@ -26,7 +26,7 @@ function ReportSheet({ entry, author, ...sheet }) {
 
   async function send(values) {
     await report(entry.id, values);
-    toast.success('Report sent');
+    toast.success('Report sent.');
   }
 
   return (

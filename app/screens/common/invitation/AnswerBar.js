@@ -32,7 +32,7 @@ function Answers({ invitation, state }) {
   return (
     <BottomBar note={!online && 'You need a connection to answer.'}>
       <MessageButton kind="primary" title="Ask a question" userId={clientId} jobId={jobId} />
-      <View style={layout.row}>
+      <View style={layout.wrap}>
         <Button
           grow
           kind="reject"

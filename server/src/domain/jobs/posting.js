@@ -7,7 +7,7 @@ import { conflict } from '../errors.js';
 import { lockSelf } from '../people.js';
 import { queueAlerts } from './alerts.js';
 import { isBudgetTypeLocked, readJob } from './reading.js';
-import { lockOwnJob, presentJob } from './records.js';
+import { lockJob, lockOwnJob, presentJob } from './records.js';
 import { indexJob, jobIndex } from './search.js';
 
 /** Fields that were left out stay undefined, which Kysely skips. */
@@ -18,14 +18,16 @@ const stored = ({ skills, budget, singleHire, ...rest }) => ({
   singleHire: singleHire === undefined ? undefined : Number(singleHire),
 });
 
-export const postJob = (ctx, user, form) =>
+/** A repeat of the client's own `id`, as after a lost reply, updates the job that it made. */
+export const postJob = (ctx, user, { id, ...form }) =>
   transact(ctx, async (tx) => {
     await lockSelf(tx, user);
+    if (id && (await lockJob(tx, id))) return changeJob(tx, user, id, form);
     const row = await tx.db
       .insertInto('jobs')
       .values({
         ...stored({ singleHire: true, ...form }),
-        id: randomUUID(),
+        id: id ?? randomUUID(),
         clientId: user.id,
         currency: tx.config.currency,
         createdAt: tx.now,
@@ -42,25 +44,27 @@ export const postJob = (ctx, user, form) =>
     };
   });
 
+async function changeJob(tx, user, id, form) {
+  const { budgetType } = await lockOwnJob(tx, user, id);
+  if (form.budgetType && form.budgetType !== budgetType && (await isBudgetTypeLocked(tx, id))) {
+    throw conflict("The budget type can't change once someone has named a price.");
+  }
+  const row = await tx.db
+    .updateTable('jobs')
+    .set({ budgetType, ...stored(form) })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+  if (row.status === 'open') {
+    await jobIndex.remove(tx, [row.n]);
+    await indexJob(tx, row);
+  }
+  announceChange(tx, [user.id], 'job', id);
+  return readJob(tx, user, id);
+}
+
 export const editJob = (ctx, user, id, form) =>
-  transact(ctx, async (tx) => {
-    const { budgetType } = await lockOwnJob(tx, user, id);
-    if (form.budgetType && form.budgetType !== budgetType && (await isBudgetTypeLocked(tx, id))) {
-      throw conflict("The budget type can't change once someone has named a price.");
-    }
-    const row = await tx.db
-      .updateTable('jobs')
-      .set({ budgetType, ...stored(form) })
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirst();
-    if (row.status === 'open') {
-      await jobIndex.remove(tx, [row.n]);
-      await indexJob(tx, row);
-    }
-    announceChange(tx, [user.id], 'job', id);
-    return readJob(tx, user, id);
-  });
+  transact(ctx, (tx) => changeJob(tx, user, id, form));
 
 export const closeJob = (ctx, user, id) =>
   transact(ctx, async (tx) => {

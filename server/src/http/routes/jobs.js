@@ -74,10 +74,10 @@ export const jobRoutes = [
   {
     method: 'POST',
     url: '/jobs',
-    summary: 'Post a job',
+    summary: 'Post a job. Sent again with the same id, it updates that job',
     role: 'client',
     limit: 'jobs',
-    body: jobForm,
+    body: jobForm.extend({ id: id.optional() }),
     status: 201,
     response: jobDetail,
     run: (ctx, { user, body }) => postJob(ctx, user, body),

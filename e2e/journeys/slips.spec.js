@@ -1,0 +1,105 @@
+// What hurried people and weak connections do to the app.
+import { startChat } from '../../server/test/support/chat.js';
+import { hire, JOB, postJob, propose, sendOffer } from '../../server/test/support/samples.js';
+import { withChat } from './support/chat.js';
+import { expect, test } from './support/fixtures.js';
+import { aboutToInvite, invited } from './support/invited.js';
+
+const FRAME = 20;
+
+/** Taps the button `first`, and the same spot as soon as `second` is there. The page's clock waits. */
+async function doubleTap({ page, button }, first, second) {
+  await button(first).click({ trial: true });
+  const { x, y, width, height } = await button(first).boundingBox();
+  const tapThere = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.clock.install({ time: 0 });
+  await page.clock.pauseAt(Date.now());
+
+  await tapThere();
+  await expect(async () => {
+    await page.clock.runFor(FRAME);
+    await expect(button(second)).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+  await tapThere();
+  await page.clock.resume();
+}
+
+test('a double tap on Reject only opens the sheet', async ({ market, open }) => {
+  const { freelancer, invitation } = await invited(market);
+  const ama = await open(freelancer, `invitations/${invitation.id}`);
+
+  await doubleTap(ama, 'Reject', 'Reject invitation');
+  await ama.radio('Not my skills').click();
+  await ama.tap('Reject invitation');
+
+  await ama.sees('You rejected this invitation');
+  expect((await freelancer.get(`/invitations/${invitation.id}`)).reasonCode).toBe('skills');
+});
+
+test('a double tap on Hire only opens the offer form', async ({ market, open }) => {
+  const { client, freelancer, job } = await aboutToInvite(market, { budgetType: 'hourly' });
+  const proposal = await propose(freelancer, job);
+  const dan = await open(client, `proposals/${proposal.id}`);
+
+  await doubleTap(dan, 'Hire', 'Send offer');
+  await dan.fill({ Rate: '60' });
+  await dan.tap('Send offer');
+
+  await dan.sees('Offer sent');
+  expect((await client.get('/offers')).items.map(({ rate }) => rate)).toEqual(['60.00']);
+});
+
+test('going back while an offer is being accepted keeps the tabs', async ({ market, open }) => {
+  const { client, freelancer, job } = await aboutToInvite(market);
+  await sendOffer(client, job, freelancer);
+  const ama = await open(freelancer, 'proposals');
+  const held = new Promise((resolve) => ama.page.route('**/offers/*/accept', resolve));
+
+  await ama.tap(/Logo redesign/);
+  await ama.tap('Accept');
+  await ama.tap('Back');
+  await (await held).continue();
+
+  await expect(ama.alert('Offer accepted.')).toBeVisible();
+  await ama.tab('Contracts').click();
+  await ama.sees('0 of 2 released');
+});
+
+test('posting again after a lost reply makes one job', async ({ market, open }) => {
+  const client = await market.client();
+  const dan = await open(client, 'post-job');
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await dan.page.route('**/jobs', loseReply, { times: 1 });
+
+  await dan.fill({
+    Title: JOB.title,
+    Description: JOB.description,
+    Skills: 'Logos',
+    Budget: '300',
+  });
+  await dan.tap('Post job');
+  await expect(dan.alert("Can't reach the server")).toBeVisible();
+  await dan.tap('Post job');
+
+  await expect(dan.alert('Your job is open.')).toBeVisible();
+  expect((await client.get('/me/jobs')).items).toHaveLength(1);
+});
+
+test("a contract's chat shortcut works offline", async ({ market, open }) => {
+  const [client, freelancer] = await Promise.all([market.client(), market.freelancer()]);
+  const job = await postJob(client);
+  await hire(client, job, freelancer);
+  const chat = await startChat(market, { client, freelancer, jobId: job.id });
+  await chat.client.say('The brief is in your inbox.');
+  const ama = withChat(await open(freelancer, `messages/${chat.id}`));
+  await expect(ama.bubble('The brief')).toBeVisible();
+  await ama.tap('Back');
+  await ama.tab('Contracts').click();
+  await ama.tap(/Logo redesign/);
+
+  await ama.setOffline(true);
+  await expect(ama.alert('Offline')).toBeVisible();
+  await ama.tap('Message');
+
+  await expect(ama.bubble('The brief')).toBeVisible();
+});
