@@ -8,7 +8,7 @@ import { Icon } from '../common/Icon';
 import { Tap } from '../common/Tap';
 import { Text } from '../common/Text';
 import { Bubble, DeletedBubble } from './Bubble';
-import { UnreadDivider } from './Dividers';
+import { DayDivider, UnreadDivider } from './Dividers';
 import { SwipeToReply } from './SwipeToReply';
 
 const NAMED_BY = 40;
@@ -42,10 +42,11 @@ function MenuButton({ entry, actions }) {
 }
 
 // The list draws its rows through a callback, which the compiler cannot hold still.
-export const MessageRow = memo(function MessageRow({ entry, joined, firstUnread, lit, actions }) {
+export const MessageRow = memo(function MessageRow({ entry, joined, first, firstUnread, lit, actions }) {
   const mine = entry.senderId === actions.userId;
   return (
     <>
+      {first && <DayDivider time={entry.sentAt} />}
       {firstUnread && <UnreadDivider />}
       <SwipeToReply
         enabled={actions.canReply(entry)}

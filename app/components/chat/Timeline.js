@@ -6,7 +6,7 @@ import { BetweenMessages, continues } from './Dividers';
 import { LatestButton } from './LatestButton';
 import { MessageRow } from './MessageRow';
 import { Scroller } from './Scroller';
-import { FirstDay, LastWord, MoreMessages } from './TimelineEnds';
+import { LastWord, MoreMessages, NoMoreMessages } from './TimelineEnds';
 import { usePlace } from './usePlace';
 
 const FROM_BOTTOM = { startRenderingFromBottom: true };
@@ -35,6 +35,7 @@ export function Timeline({ ref, timeline, unreadCount, actions }) {
     <MessageRow
       entry={item}
       joined={continues(entries[index - 1], item)}
+      first={index === 0 && !hasOlder}
       firstUnread={item.id === firstUnreadId}
       lit={item.id === litId}
       actions={actions}
@@ -63,7 +64,7 @@ export function Timeline({ ref, timeline, unreadCount, actions }) {
           hasOlder ? (
             <MoreMessages which="earlier" failed={failed} onLoad={actions.loadOlder} />
           ) : (
-            <FirstDay time={entries[0].sentAt} />
+            <NoMoreMessages />
           )
         }
         ListFooterComponent={

@@ -4,7 +4,6 @@ import { layout } from '../../styles/layout';
 import { colors, size, space } from '../../styles/tokens';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
-import { DayDivider } from './Dividers';
 import { DELIVERY } from './Ticks';
 
 export function MoreMessages({ which, failed, onLoad }) {
@@ -25,12 +24,8 @@ export function MoreMessages({ which, failed, onLoad }) {
   );
 }
 
-export function FirstDay({ time }) {
-  return (
-    <View style={[layout.centred, styles.more]}>
-      <DayDivider time={time} />
-    </View>
-  );
+export function NoMoreMessages() {
+  return <View style={styles.more} />;
 }
 
 /** Says in a word what the ticks of your newest message mean. */
@@ -47,6 +42,6 @@ export function LastWord({ state }) {
 }
 
 const styles = StyleSheet.create({
-  more: { height: size.control + space.sm },
+  more: { height: size.touch },
   last: { height: space.xl, alignItems: 'flex-end', paddingHorizontal: space.lg },
 });

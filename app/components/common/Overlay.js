@@ -32,7 +32,8 @@ export function Overlay({ visible, label, place, onClose, onDismiss, children })
     >
       {/* A view that is flattened away would not hear VoiceOver's escape gesture. */}
       <GestureHandlerRootView collapsable={false} onAccessibilityEscape={onClose}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+        {/* With any tab index, a browser would give the first focus to the scrim. */}
+        <Pressable aria-hidden tabIndex={null} onPress={onClose} style={styles.scrim} />
         <KeyboardAvoidingView
           behavior="padding"
           // The keyboard covers the room that a sheet leaves for the home bar.

@@ -4,6 +4,15 @@ import { expect } from '@playwright/test';
 export const sayMany = (person, count, words = 'Note') =>
   Promise.all(Array.from({ length: count }, (_, i) => person.say(`${words} ${i + 1}.`)));
 
+function readBubbles(list, inView) {
+  const frame = list.getBoundingClientRect();
+  return [...list.querySelectorAll('[data-testid=bubble]')]
+    .map((bubble) => ({ box: bubble.getBoundingClientRect(), text: bubble.innerText }))
+    .filter(({ box }) => !inView || (box.top >= frame.top && box.bottom <= frame.bottom))
+    .sort((a, b) => a.box.top - b.box.top)
+    .map(({ text }) => text.split('\n')[0]);
+}
+
 /** A phone, with the words for what it shows of a conversation. */
 export function withChat(phone) {
   const { page } = phone;
@@ -22,14 +31,15 @@ export function withChat(phone) {
     topOf: async (text) => Math.round((await bubble(text).boundingBox()).y),
 
     /** The bubbles' words from top to bottom. Rows are reused, so the page's order is not this. */
-    bubbles: () =>
-      timeline
-        .getByTestId('bubble')
-        .evaluateAll((all) =>
-          all
-            .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-            .map((element) => element.innerText.split('\n')[0]),
-        ),
+    bubbles: ({ inView } = {}) => timeline.evaluate(readBubbles, inView),
+
+    /** Scrolls up, page after page, until `text` is in view. */
+    scrollToTop: (text) =>
+      expect(async () => {
+        await timeline.evaluate((list) => void (list.scrollTop = 0));
+        await expect(bubble(text)).toBeInViewport({ timeout: 1000 });
+        expect(await timeline.evaluate((list) => list.scrollTop)).toBe(0);
+      }).toPass(),
 
     scrollBy: (distance) =>
       timeline.evaluate((list, top) => void (list.scrollTop += top), distance),

@@ -76,6 +76,7 @@ export function MessageMenu({ chosen, at, open, actions, onClose }) {
     actions.canReply(entry) && {
       icon: 'arrow-undo-outline',
       title: 'Reply',
+      movesFocus: true,
       onPress: () => actions.reply(entry),
     },
     body && { icon: 'copy-outline', title: 'Copy', onPress: () => copy(body) },
