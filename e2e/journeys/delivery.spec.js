@@ -21,7 +21,10 @@ async function offlineChat(open, person, id) {
 
 /** Starts the app again with the server out of reach. A phone has the app itself installed. */
 async function restartOffline({ page }) {
-  await page.route((url) => !url.pathname.startsWith('/app'), (route) => route.abort());
+  await page.route(
+    (url) => !url.pathname.startsWith('/app'),
+    (route) => route.abort(),
+  );
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
   await page.reload();
 }
@@ -32,7 +35,10 @@ async function signIn(phone, { email }) {
   await phone.tab('Messages').click();
 }
 
-test('Acceptance check 11: an offline message is sending, then failed, and Retry delivers it', async ({ open, market }) => {
+test('Acceptance check 11: an offline message is sending, then failed, and Retry delivers it', async ({
+  open,
+  market,
+}) => {
   const { id, client, freelancer } = await startChat(market);
   const ama = await offlineChat(open, freelancer, id);
   await ama.say('On my way');
@@ -56,7 +62,10 @@ test('Acceptance check 11: an offline message is sending, then failed, and Retry
   expect(await bodiesOf(client)).toEqual(['Are you there?', 'On my way']);
 });
 
-test('after a short gap messages go unaided, and after a long one a tap resends all', async ({ open, market }) => {
+test('after a short gap messages go unaided, and after a long one a tap resends all', async ({
+  open,
+  market,
+}) => {
   const { id, client, freelancer } = await startChat(market);
   const ama = await offlineChat(open, freelancer, id);
   for (const text of ['a1', 'b1', 'c1']) await ama.say(text);
@@ -109,7 +118,10 @@ test('a message that arrives while the app is behind stays unread', async ({ ope
   await expect(daniel.ticks('Still there?', 'Seen')).toBeVisible();
 });
 
-test('a draft and its quote outlast a reconnect and a restart, in that chat only', async ({ open, market }) => {
+test('a draft and its quote outlast a reconnect and a restart, in that chat only', async ({
+  open,
+  market,
+}) => {
   const { id, client, freelancer } = await startChat(market);
   const other = await startChat(market, { freelancer });
   await client.say('What would it cost?');
@@ -134,7 +146,7 @@ test('the next person on a phone sees and sends nothing of the last', async ({ o
   await phone.composer.fill('secret draft');
   await phone.tap('Back');
   await phone.tab('Profile').click();
-  await phone.tap('Sign out');
+  await phone.tap(/^Sign out/);
   await phone.sees('1 unsent message');
   await phone.tap('Sign out');
   await expect(phone.heading('Welcome back')).toBeVisible();
@@ -149,7 +161,10 @@ test('the next person on a phone sees and sends nothing of the last', async ({ o
   expect(await bodiesOf(client)).toEqual([]);
 });
 
-test('a token that expires with the chat open leads to Sign in, and keeps the text', async ({ open, market }) => {
+test('a token that expires with the chat open leads to Sign in, and keeps the text', async ({
+  open,
+  market,
+}) => {
   const { id, client, freelancer } = await startChat(market);
   await client.say('Hello');
   const ama = await openChat(open, freelancer, id);
@@ -159,11 +174,14 @@ test('a token that expires with the chat open leads to Sign in, and keeps the te
   await ama.sees('Your session has ended');
 
   await signIn(ama, freelancer);
-  await ama.tap(/^Daniel Reed, /);
+  await ama.tap(/^Daniel Reed /);
   await expect(ama.composer).toHaveValue('Half a thought');
 });
 
-test('after 800 jobs and 5,000 messages, a restart offline loads from small values', async ({ open, market }) => {
+test('after 800 jobs and 5,000 messages, a restart offline loads from small values', async ({
+  open,
+  market,
+}) => {
   test.slow();
   const { client, freelancer } = await startChat(market);
   for (let n = 1; n <= 800; n += 1) await postJob(client, { title: `Job number ${n}.` });
@@ -173,11 +191,17 @@ test('after 800 jobs and 5,000 messages, a restart offline loads from small valu
 
   const ama = withChat(await open(freelancer, 'jobs'));
   await ama.sees('Job number 800.');
-  await ama.page.waitForFunction(scrollUntil, ['Job number 1.', 1e6], { polling: 50, timeout: 120_000 });
+  await ama.page.waitForFunction(scrollUntil, ['Job number 1.', 1e6], {
+    polling: 50,
+    timeout: 120_000,
+  });
   await ama.tab('Messages').click();
-  await ama.tap(/^Daniel Reed, /);
+  await ama.tap(/^Daniel Reed /);
   await ama.inView(' 5000.');
-  await ama.page.waitForFunction(scrollUntil, ['work.  1.', -1e6], { polling: 50, timeout: 120_000 });
+  await ama.page.waitForFunction(scrollUntil, ['work.  1.', -1e6], {
+    polling: 50,
+    timeout: 120_000,
+  });
   await ama.setInFront(false);
 
   await restartOffline(ama);
@@ -192,7 +216,8 @@ test('after 800 jobs and 5,000 messages, a restart offline loads from small valu
 /** Runs in the page. Scrolls whatever scrolls, and says whether `text` has appeared. */
 function scrollUntil([text, distance]) {
   for (const view of document.querySelectorAll('div')) {
-    if (view.scrollHeight > 2 * view.clientHeight && view.clientHeight > 300) view.scrollTop += distance;
+    if (view.scrollHeight > 2 * view.clientHeight && view.clientHeight > 300)
+      view.scrollTop += distance;
   }
   return document.body.textContent.includes(text);
 }

@@ -16,25 +16,31 @@ async function readChat(market, count, people) {
 async function restingPlace(phone) {
   let place = {};
   await expect
-    .poll(async () => {
-      const before = place;
-      const [text] = (await phone.bubbles({ inView: true })).slice(2);
-      place = { text, top: text && (await phone.topOf(text)) };
-      return Boolean(text) && text === before.text && place.top === before.top;
-    }, { intervals: [300] })
+    .poll(
+      async () => {
+        const before = place;
+        const [text] = (await phone.bubbles({ inView: true })).slice(2);
+        place = { text, top: text && (await phone.topOf(text)) };
+        return Boolean(text) && text === before.text && place.top === before.top;
+      },
+      { intervals: [300] },
+    )
     .toBe(true);
   return place;
 }
 
-test('a conversation opens at the first unread message, and reads only what was seen', async ({ open, market }) => {
+test('a conversation opens at the first unread message, and reads only what was seen', async ({
+  open,
+  market,
+}) => {
   const { id, client, freelancer } = await readChat(market, 30);
   await sayMany(client, 90, 'News');
   const ama = await openChat(open, freelancer, id);
   await expect(ama.heading('Unread messages')).toBeInViewport();
   await ama.inView('News 1.');
-  await expect.poll(async () => (await freelancer.conversation()).unreadCount).toBeLessThan(90);
-  expect((await freelancer.conversation()).unreadCount).toBeGreaterThan(70);
   await expect(ama.button(/^7\d new messages$/)).toBeVisible();
+  const { unreadCount } = await freelancer.conversation();
+  await expect(ama.bubble(`News ${90 - unreadCount}.`)).toBeInViewport();
   await ama.inspect('conversation-unread');
 
   await ama.tap(/new messages/);
@@ -43,7 +49,10 @@ test('a conversation opens at the first unread message, and reads only what was 
   await expect(ama.button(/new message|latest message/)).toBeHidden();
 });
 
-test('an incoming message follows a reader at the end, and leaves one in history', async ({ open, market }) => {
+test('an incoming message follows a reader at the end, and leaves one in history', async ({
+  open,
+  market,
+}) => {
   const { id, client, freelancer } = await readChat(market, 45);
   const ama = await openChat(open, freelancer, id, { reducedMotion: 'no-preference' });
   await ama.inView('Note 45.');
@@ -66,7 +75,10 @@ test('an incoming message follows a reader at the end, and leaves one in history
   await ama.inView('Back down');
 });
 
-test('an older page arrives without a jump, and one that failed can be asked for again', async ({ open, market }) => {
+test('an older page arrives without a jump, and one that failed can be asked for again', async ({
+  open,
+  market,
+}) => {
   const { id, freelancer } = await readChat(market, 100);
   const ama = await openChat(open, freelancer, id);
   await ama.inView('Note 100.');
@@ -85,7 +97,10 @@ test('an older page arrives without a jump, and one that failed can be asked for
   await expect(ama.heading('Today')).toBeInViewport();
 });
 
-test('a quote jumps to its message, near or far, and the way back is one tap', async ({ open, market }) => {
+test('a quote jumps to its message, near or far, and the way back is one tap', async ({
+  open,
+  market,
+}) => {
   const { id, client, freelancer, notes } = await readChat(market, 400);
   await client.say({ body: 'Near', replyToId: notes[364].id });
   const { seq } = await client.say({ body: 'Far', replyToId: notes[99].id });

@@ -13,12 +13,9 @@ export function ConversationCard({ peer, job, time, now, line, unreadCount = 0, 
   const { lead, alarming, before, match, text } = line;
   const unread = unreadCount > 0;
   const variant = unread ? 'label' : 'body';
-  const when = time && timeOrDay(time, now);
-  const words = [lead, before, match, text].join('');
-  const label = [peer.displayName, job?.title, unread && `${unreadCount} unread`, words, when];
 
   return (
-    <Card label={label.filter(Boolean).join(', ')} style={styles.card} onPress={onPress}>
+    <Card style={styles.card} onPress={onPress}>
       <Avatar name={peer.displayName} size={size.header} />
       <View style={[layout.fill, layout.tight]}>
         <View style={layout.row}>
@@ -26,7 +23,7 @@ export function ConversationCard({ peer, job, time, now, line, unreadCount = 0, 
             {peer.displayName}
           </Text>
           <Text variant={unread ? 'tag' : 'caption'} color={unread ? 'action' : 'muted'}>
-            {when}
+            {time && timeOrDay(time, now)}
           </Text>
         </View>
         {job && <Badge icon="briefcase-outline" label={job.title} style={styles.job} />}
@@ -49,7 +46,11 @@ export function ConversationCard({ peer, job, time, now, line, unreadCount = 0, 
             {match && <Text variant="label">{match}</Text>}
             {text}
           </Text>
-          <CountBadge count={unreadCount} color="action" />
+          {unread && (
+            <View role="img" aria-label={`${unreadCount} unread`}>
+              <CountBadge count={unreadCount} color="action" />
+            </View>
+          )}
         </View>
       </View>
     </Card>

@@ -17,7 +17,7 @@ function Failure({ entry: { id, failure }, actions }) {
   return (
     <View style={styles.failure}>
       <Text role="alert" variant="small" color="dangerDeep" style={styles.reason}>
-        {failure.message}
+        {failure.code === 'timeout' ? 'Failed to send' : failure.message}
       </Text>
       {failure.retryable ? (
         <Button small kind="plain" icon="refresh" title="Retry" onPress={() => actions.retry(id)} />
@@ -42,7 +42,14 @@ function MenuButton({ entry, actions }) {
 }
 
 // The list draws its rows through a callback, which the compiler cannot hold still.
-export const MessageRow = memo(function MessageRow({ entry, joined, first, firstUnread, lit, actions }) {
+export const MessageRow = memo(function MessageRow({
+  entry,
+  joined,
+  first,
+  firstUnread,
+  lit,
+  actions,
+}) {
   const mine = entry.senderId === actions.userId;
   return (
     <>

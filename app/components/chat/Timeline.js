@@ -1,16 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { useImperativeHandle, useRef } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { BetweenMessages, continues } from './Dividers';
 import { LatestButton } from './LatestButton';
 import { MessageRow } from './MessageRow';
-import { Scroller } from './Scroller';
 import { LastWord, MoreMessages, NoMoreMessages } from './TimelineEnds';
 import { usePlace } from './usePlace';
 
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 const SCREENS_AHEAD = 2;
+// A message is read once a line or so of it has stood in view.
+const READ_WHEN = { viewAreaCoveragePercentThreshold: 4, minimumViewTime: 150 };
 
 const keyOf = ({ id }) => id;
 
@@ -21,11 +22,11 @@ function kindOf({ attachment, file }) {
   return attached.width ? 'image' : 'file';
 }
 
-/** A conversation's messages. `ref` gets `goToEnd()`. */
-export function Timeline({ ref, timeline, unreadCount, actions }) {
-  const { entries, hasOlder, hasNewer, pagingError, firstUnreadId } = timeline;
+/** A conversation's messages, opened at the timeline's anchor. `ref` gets `goToEnd()`. */
+export function Timeline({ ref, timeline: latest, unreadCount, actions }) {
   const list = useRef(null);
-  const { away, litId, goToEnd, listProps } = usePlace(list, timeline, actions.markRead);
+  const { timeline, away, litId, goToEnd, listProps } = usePlace(list, latest);
+  const { entries, hasOlder, hasNewer, pagingError, firstUnreadId } = timeline;
   useImperativeHandle(ref, () => ({ goToEnd }));
 
   const last = entries.at(-1);
@@ -42,6 +43,9 @@ export function Timeline({ ref, timeline, unreadCount, actions }) {
     />
   );
 
+  const markRead = ({ viewableItems }) =>
+    actions.markRead(Math.max(0, ...viewableItems.map(({ item }) => item?.seq ?? 0)));
+
   function goToLatest() {
     actions.jumpToLatest();
     goToEnd();
@@ -56,9 +60,9 @@ export function Timeline({ ref, timeline, unreadCount, actions }) {
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={kindOf}
-        renderScrollComponent={Scroller}
         maintainVisibleContentPosition={FROM_BOTTOM}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
         ItemSeparatorComponent={BetweenMessages}
         ListHeaderComponent={
           hasOlder ? (
@@ -78,6 +82,8 @@ export function Timeline({ ref, timeline, unreadCount, actions }) {
         onStartReachedThreshold={SCREENS_AHEAD}
         onEndReached={actions.loadNewer}
         onEndReachedThreshold={SCREENS_AHEAD}
+        viewabilityConfig={READ_WHEN}
+        onViewableItemsChanged={markRead}
         {...listProps}
       />
       {away && <LatestButton count={unreadCount} onPress={goToLatest} />}

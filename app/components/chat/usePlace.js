@@ -1,33 +1,51 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 const NEAR_END = 96;
-const LIT_FOR = 1800;
+const LIT_FOR = 2500;
+// For its first 100 ms FlashList holds on to an index, so a page put above would move it.
+const SETTLES_IN = 150;
 // How much of what came before stays in view, by the anchor's reason.
 const ROOM_ABOVE = { unread: 72, jump: 160 };
 // Scroll views stop at their end, also when the last message is taller than the screen.
-const PAST_THE_END = { viewOffset: 1e6 };
+const AT_THE_END = { initialScrollIndexParams: { viewOffset: 1e6 } };
 
-const indexOf = (entries, anchor) => entries.findIndex(({ id }) => id === anchor.id);
+function openingProps({ entries, anchor }) {
+  if (!anchor) return AT_THE_END;
+  return {
+    initialScrollIndex: entries.findIndex(({ id }) => id === anchor.id),
+    initialScrollIndexParams: { viewOffset: -ROOM_ABOVE[anchor.reason] },
+  };
+}
 
-function openingAt(entries, anchor) {
-  const index = anchor ? indexOf(entries, anchor) : -1;
-  if (index < 0) return { initialScrollIndexParams: PAST_THE_END };
-  const initialScrollIndexParams = { viewOffset: -ROOM_ABOVE[anchor.reason] };
-  return { initialScrollIndex: index, initialScrollIndexParams };
+/** Whether `delay` has passed since `started` came true. */
+function useElapsed(started, delay) {
+  const [elapsed, setElapsed] = useState(false);
+  useEffect(() => {
+    if (!started) return undefined;
+    const timer = setTimeout(() => setElapsed(true), delay);
+    return () => clearTimeout(timer);
+  }, [started, delay]);
+  return elapsed;
 }
 
 /**
- * Keeps the FlashList in `list` where its reader wants it: with the newest message while they are
- * at the end, still while they read history, and at the timeline's `anchor` when that changes.
+ * Keeps the FlashList in `list` where its reader wants it. It opens at the timeline's anchor, moves
+ * with the newest message while they are at the end, and stays still while they read history.
  */
-export function usePlace(list, { entries, anchor, hasNewer }, onSeen) {
+export function usePlace(list, latest) {
   const animated = !useReducedMotion();
-  const [opening] = useState(() => ({ anchor, props: openingAt(entries, anchor) }));
+  const [opening] = useState(latest);
+  const [loaded, setLoaded] = useState(false);
   const [away, setAway] = useState(false);
-  const [faded, setFaded] = useState(null);
-  const following = useRef(!anchor);
+  const settled = useElapsed(loaded, SETTLES_IN);
+  const lit = opening.anchor?.reason === 'jump';
+  const faded = useElapsed(loaded && lit, LIT_FOR);
+  const following = useRef(!opening.anchor);
   const lastOffset = useRef(0);
+
+  const timeline = settled ? latest : opening;
+  const { hasNewer } = timeline;
 
   function follow(follows) {
     following.current = follows;
@@ -44,51 +62,32 @@ export function usePlace(list, { entries, anchor, hasNewer }, onSeen) {
     list.current?.getNativeScrollRef()?.scrollToEnd({ animated: glide });
   }
 
-  function reportSeen() {
-    if (!list.current?.getWindowSize().height) return;
-    const { endIndex } = list.current.computeVisibleIndices();
-    // Those that are still being sent have no number.
-    const seen =
-      entries[endIndex]?.seq ?? entries.findLast((entry, i) => i < endIndex && entry.seq)?.seq;
-    if (seen) onSeen(seen);
-  }
-
   function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const toEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
     // Only moving up lets go of the end. On the way down, the list may be catching up with it.
     const movedUp = contentOffset.y < lastOffset.current;
     lastOffset.current = contentOffset.y;
     follow(!hasNewer && (toEnd < NEAR_END || (following.current && !movedUp)));
-    reportSeen();
   }
 
-  /** A list that opens at an anchor may be too short to scroll, and then it is at its end. */
   function onLoad() {
+    setLoaded(true);
+    // A list that opens at its very top is not scrolled, so no event says whether its end shows.
     const { height } = list.current.getChildContainerDimensions();
-    if (!hasNewer && height < list.current.getWindowSize().height) follow(true);
+    const toEnd = height - list.current.getWindowSize().height;
+    if (opening.anchor) follow(!hasNewer && toEnd < list.current.getAbsoluteLastScrollOffset());
   }
-
-  const goToAnchor = useEffectEvent(() => {
-    following.current = false;
-    list.current.scrollToIndex({ index: indexOf(entries, anchor), viewPosition: 0.3, animated });
-  });
-  useEffect(() => {
-    if (!anchor) return undefined;
-    if (anchor !== opening.anchor) goToAnchor();
-    const timer = setTimeout(() => setFaded(anchor), LIT_FOR);
-    return () => clearTimeout(timer);
-  }, [anchor, opening]);
 
   return {
+    timeline,
     away: away || hasNewer,
-    litId: anchor?.reason === 'jump' && anchor !== faded ? anchor.id : null,
+    litId: lit && !faded ? opening.anchor.id : null,
     goToEnd,
     listProps: {
-      ...opening.props,
+      ...openingProps(opening),
       onLoad,
       onScroll,
-      onCommitLayoutEffect: reportSeen,
-      onContentSizeChange: () => keepUp(animated && lastOffset.current > 0),
+      onContentSizeChange: () => keepUp(animated && settled),
       onLayout: () => keepUp(false),
     },
   };

@@ -1,6 +1,8 @@
 import * as Haptics from 'expo-haptics';
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DealStrip } from '../../components/chat/DealStrip';
 import { FileHost } from '../../components/files/FileHost';
 import { ROUTES } from '../../constants/routes';
@@ -8,6 +10,7 @@ import { useSession } from '../../context/session';
 import { useThread } from '../../hooks/chat';
 import { useFileHost } from '../../hooks/files';
 import { useStartReply } from '../../hooks/useComposer';
+import { layout } from '../../styles/layout';
 import { colors } from '../../styles/tokens';
 import { useStore } from '../../utils/useStore';
 import { Footer } from './conversation/Footer';
@@ -23,6 +26,7 @@ export function ConversationScreen({ navigation, route: { params } }) {
   const conversation = useStore(thread.conversation);
   const startReply = useStartReply(id);
   const [menu, setMenu] = useState(null);
+  const { bottom } = useSafeAreaInsets();
   const input = useRef(null);
   const list = useRef(null);
 
@@ -43,6 +47,10 @@ export function ConversationScreen({ navigation, route: { params } }) {
     progressOf: chat.progress,
     nameOf: (senderId, self = 'You') => (senderId === userId ? self : peerName),
     canReply: ({ seq, deleted }) => canSend && seq !== null && !deleted,
+    jumpTo(seq) {
+      Keyboard.dismiss();
+      thread.jumpTo(seq);
+    },
     hold(entry) {
       Haptics.selectionAsync();
       showMenu(entry);
@@ -61,16 +69,19 @@ export function ConversationScreen({ navigation, route: { params } }) {
         <DealStrip job={conversation.job} deal={conversation.deal} onOpen={openSubject} />
       )}
       <View style={styles.body}>
-        <History ref={list} thread={thread} conversation={conversation} actions={actions} />
-        {conversation && (
-          <Footer
-            ref={input}
-            thread={thread}
-            conversation={conversation}
-            nameOf={actions.nameOf}
-            onSent={() => list.current?.goToEnd()}
-          />
-        )}
+        {/* All of it rides up under the header, so the keyboard causes no layout or scrolling. */}
+        <KeyboardStickyView offset={{ opened: bottom }} style={layout.fill}>
+          <History ref={list} thread={thread} conversation={conversation} actions={actions} />
+          {conversation && (
+            <Footer
+              ref={input}
+              thread={thread}
+              conversation={conversation}
+              nameOf={actions.nameOf}
+              onSent={() => list.current?.goToEnd()}
+            />
+          )}
+        </KeyboardStickyView>
       </View>
       {menu && (
         <MessageMenu

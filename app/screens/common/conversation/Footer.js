@@ -1,7 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AboveKeyboard } from '../../../components/chat/AboveKeyboard';
 import { ClosedNotice } from '../../../components/chat/ClosedNotice';
 import { Composer } from '../../../components/chat/Composer';
 import { RetryAllBar } from '../../../components/chat/RetryAllBar';
@@ -22,7 +21,7 @@ export function Footer({ ref, thread, conversation, nameOf, onSent }) {
   const failed = useSyncExternalStore(timeline.subscribe, () => countRetryable(timeline.get()));
 
   return (
-    <AboveKeyboard style={[styles.footer, { paddingBottom: bottom }]}>
+    <View style={[styles.footer, { paddingBottom: bottom }]}>
       {failed > 1 && <RetryAllBar count={failed} onPress={thread.retryAll} />}
       {canSend ? (
         <Composer ref={ref} nameOf={nameOf} {...composer} />
@@ -34,7 +33,7 @@ export function Footer({ ref, thread, conversation, nameOf, onSent }) {
           onUnblock={() => unblock.run(peer.id, thread.reload)}
         />
       )}
-    </AboveKeyboard>
+    </View>
   );
 }
 

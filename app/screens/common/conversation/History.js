@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Timeline } from '../../../components/chat/Timeline';
 import { TimelineSkeleton } from '../../../components/chat/TimelineSkeleton';
@@ -23,12 +24,19 @@ function Nothing({ timeline: { status, error, hasOlder, pagingError }, conversat
   return <NotLoaded query={{ error: error ?? pagingError, isPaused: !online, refetch }} />;
 }
 
+function useJumpCount(anchor) {
+  const [last, setLast] = useState({ anchor, count: 0 });
+  if (anchor && anchor !== last.anchor) setLast({ anchor, count: last.count + 1 });
+  return last.count;
+}
+
 /** The messages, or why there are none to show. */
 export function History({ ref, thread, conversation, actions }) {
   const timeline = useStore(thread.timeline);
+  const jumps = useJumpCount(timeline.anchor);
   if (timeline.entries.length === 0) {
     return (
-      <View style={layout.fill}>
+      <View style={[layout.fill, { justifyContent: 'center' }]}>
         <Nothing timeline={timeline} conversation={conversation} thread={thread} />
       </View>
     );
@@ -37,7 +45,7 @@ export function History({ ref, thread, conversation, actions }) {
     <Timeline
       ref={ref}
       // A new list opens in its place at once, where an old one would be seen to scroll there.
-      key={`${timeline.viewKey} ${timeline.firstUnreadId}`}
+      key={`${timeline.viewKey} ${jumps}`}
       timeline={timeline}
       unreadCount={conversation?.unreadCount}
       actions={actions}

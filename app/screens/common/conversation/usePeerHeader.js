@@ -95,7 +95,6 @@ export function usePeerHeader(thread, name) {
   useLayoutEffect(() => {
     if (!name) return;
     navigation.setOptions({
-      title: name,
       headerTitle: () => <Title name={name} peerTyping={thread.peerTyping} />,
       headerRight: () => <LiveMenu thread={thread} />,
       // A swipe on a message answers it, so on iOS only the edge goes back.
