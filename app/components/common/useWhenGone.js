@@ -14,11 +14,11 @@ export function useWhenGone() {
     waiting.current = null;
   }
 
-  function whenGone(action) {
+  function whenGone(action, { movesFocus } = {}) {
     waiting.current = action;
     if (Platform.OS === 'android') setTimeout(onDismiss, motion.quick);
-    // A browser lets a page copy or download only during the click.
-    if (Platform.OS === 'web') onDismiss();
+    // A browser lets a page copy or download only during the click, but holds focus in the modal.
+    if (Platform.OS === 'web' && !movesFocus) onDismiss();
   }
 
   return { whenGone, onDismiss };
