@@ -1,16 +1,7 @@
 import { PASSWORD } from '../../server/test/support/person.js';
 import { COVER_LETTER, JOB } from '../../server/test/support/samples.js';
-import { withChat } from './support/chat.js';
 import { expect, test } from './support/fixtures.js';
-
-async function signUp(phone, role, name) {
-  await phone.tap('Sign up');
-  await phone.radio(new RegExp(role)).click();
-  await phone.fill({ 'Your name': name, Email: `${role}@example.com`, Password: PASSWORD });
-  await phone.tap('Create account');
-  await expect(phone.tab('Profile')).toBeVisible();
-  return withChat(phone);
-}
+import { signUp } from './support/signUp.js';
 
 async function deleteAccount(phone) {
   await phone.tab('Profile').click();
