@@ -39,7 +39,7 @@ export function followChanges({ socket, queryClient }) {
   });
 
   socket.on(EVENTS.messageNew, ({ attachmentId, kind }) => {
-    if (attachmentId || kind === 'deletion') queryClient.invalidateQueries({ queryKey: ['file'] });
+    if (attachmentId || kind === 'deletion') markStale(queryClient, { queryKey: ['file'] });
   });
 
   // Nothing was heard while the socket was down.

@@ -54,6 +54,8 @@ export async function limitUploadSpeed({ page }, bytesPerSecond) {
 /** The names of the files that the app holds in this browser. */
 export const storedFiles = ({ page }) =>
   page.evaluate(async () => {
+    // Opening a database that is not there yet would make an empty one.
+    if ((await indexedDB.databases()).length === 0) return [];
     const done = (request) =>
       new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const database = await done(indexedDB.open('files'));

@@ -44,7 +44,10 @@ async function clean(bytes) {
   if (format === 'jpeg') return upright.jpeg(JPEG).toBuffer();
   if (orientation !== 1 && pages === 1)
     return upright.toFormat(format, { lossless: true }).toBuffer();
-  return WITHOUT_METADATA[format](bytes);
+  const image = WITHOUT_METADATA[format](bytes);
+  // Reading every pixel finds damage below what the thumbnail shows.
+  await load(image).resize(1, 1, { fit: 'fill' }).raw().toBuffer();
+  return image;
 }
 
 async function makeThumbnail(bytes, size) {
@@ -62,8 +65,6 @@ async function makeThumbnail(bytes, size) {
 async function convert(bytes, heic) {
   const image = await (heic ? fromHeic(bytes) : clean(bytes));
   const { width, height } = await load(image).metadata();
-  // Reading every pixel finds damage below what the thumbnail shows.
-  await load(image).resize(1, 1, { fit: 'fill' }).raw().toBuffer();
   return { image, width, height, preview: await makeThumbnail(image, { width, height }) };
 }
 
