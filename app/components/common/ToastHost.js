@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { layout } from '../../styles/layout';
@@ -41,14 +42,17 @@ function renderToast({ type, isVisible, text1, text2, props: { icon, onPress } }
   );
 }
 
+const NO_SLIDE = { type: 'timing', duration: 0 };
+
 const RENDERERS = { success: renderToast, error: renderToast, notice: renderToast };
 
 /** Where toasts appear. A modal needs its own, and hands back a toast that outlasts it. */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
+  const motion = useReducedMotion() ? { animationConfig: NO_SLIDE } : null;
   useEffect(() => resumeToast, []);
   // Below the header, so that Back and the bell stay within reach.
-  return <Toast config={RENDERERS} topOffset={top + size.header + space.sm} />;
+  return <Toast config={RENDERERS} topOffset={top + size.header + space.sm} {...motion} />;
 }
 
 const styles = StyleSheet.create({
