@@ -3,6 +3,7 @@ import { IconButton } from '../components/common/IconButton';
 import { ROUTES } from '../constants/routes';
 import { useInbox } from '../hooks/notifications';
 import { useOnline } from '../hooks/useOnline';
+import { WhileInFront } from './WhileInFront';
 
 function Bell({ navigation }) {
   const count = useInbox()?.unreadCount;
@@ -29,4 +30,10 @@ function AppHeader({ navigation, options, back }) {
   );
 }
 
-export const withHeader = { header: (props) => <AppHeader {...props} /> };
+export const withHeader = {
+  header: (props) => (
+    <WhileInFront>
+      <AppHeader {...props} />
+    </WhileInFront>
+  ),
+};

@@ -1,7 +1,14 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, Linking, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  DeviceEventEmitter,
+  Linking,
+  Platform,
+} from 'react-native';
 import { SIGN_IN_SCREENS, STACKS, TABS } from '../navigation/screens';
 import { busyMarket } from './support/busyMarket';
+import { inviteToNewJob } from './support/invitations';
 import { launch, PASSWORD, sees, tap, type } from './support/phone';
 
 const PENDING = 'Accept to write a proposal, or reject it.';
@@ -96,18 +103,22 @@ test('the sign-in screens render', async () => {
   await sees('Create your account');
 });
 
-test.each(['freelancer', 'client'])("each of a %s's screens shows its content", async (role) => {
-  await launch(market[role]);
-  await screen.findAllByRole('tab');
-  for (const { path } of [...TABS[role], ...STACKS[role]]) {
-    const [params, words] = visits(market)[path];
-    await follow(path.replace(/:(\w+)/g, (_, name) => params[name]));
-    await sees(words);
-    expectReachable();
-    if (screen.queryByRole('button', { name: 'Back' })) await tap('Back');
+test.each(['freelancer', 'client'])(
+  "each of a %s's screens shows its content",
+  async (role) => {
+    await launch(market[role]);
     await screen.findAllByRole('tab');
-  }
-}, 300_000);
+    for (const { path } of [...TABS[role], ...STACKS[role]]) {
+      const [params, words] = visits(market)[path];
+      await follow(path.replace(/:(\w+)/g, (_, name) => params[name]));
+      await sees(words);
+      expectReachable();
+      if (screen.queryByRole('button', { name: 'Back' })) await tap('Back');
+      await screen.findAllByRole('tab');
+    }
+  },
+  300_000,
+);
 
 test('a link that launches the app opens its screen over the tabs', async () => {
   Linking.getInitialURL.mockResolvedValue(linkTo(`invitations/${market.invitation.id}`));
@@ -148,6 +159,25 @@ test('going to a screen that is already open returns to it, and never reorders t
   await tap(/Invitation pending/);
   await sees(PENDING);
   expect(hosts('RNSScreen')).toHaveLength(depth);
+});
+
+test("a screen reader hears a field's error, and a change in where things stand", async () => {
+  const hears = (words) =>
+    waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(words, {
+        queue: true,
+      }),
+    );
+  const { id, jobId } = await inviteToNewJob(market.client, market.freelancer);
+  Linking.getInitialURL.mockResolvedValue(linkTo(`jobs/${jobId}/propose`));
+  await launch(market.freelancer);
+  await tap('Send proposal');
+  await hears('The cover letter is required.');
+
+  await follow(`invitations/${id}`);
+  await sees(PENDING);
+  await market.client.http.post(`/invitations/${id}/withdraw`);
+  await hears('Daniel Reed withdrew this invitation');
 });
 
 if (Platform.OS === 'android') {

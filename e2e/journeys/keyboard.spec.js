@@ -89,7 +89,7 @@ test('an invitation is accepted and a proposal sent by keyboard, and an error ta
   await ama.press(ama.button('Accept'));
 
   await ama.press(ama.button('Send proposal'));
-  await expect(ama.alert('50 characters')).toBeVisible();
+  await expect(ama.alert('The cover letter is required.')).toBeVisible();
   await expect(ama.field('Cover letter')).toBeFocused();
 
   await ama.write('Cover letter', COVER_LETTER);

@@ -71,7 +71,7 @@ export function Bubble({ entry, mine, joined, actions }) {
         />
       )}
       <View style={[styles.words, !body && styles.stampOnly]}>
-        {body && <MessageText body={body} mine={mine} />}
+        {body && <MessageText body={body} author={actions.nameOf(entry.senderId)} mine={mine} />}
         <Stamp entry={entry} mine={mine} />
       </View>
     </Pressable>

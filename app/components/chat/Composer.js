@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { colors, radius, size, space, type } from '../../styles/tokens';
+import { useNews } from '../../utils/useNews';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Tap } from '../common/Tap';
@@ -16,6 +17,7 @@ const COUNT_FROM = 0.9 * MESSAGE_LENGTH;
 const MOST_LINES = 6;
 
 function Remarks({ problem, length }) {
+  useNews(problem);
   if (!problem && length < COUNT_FROM) return null;
   return (
     <View style={[layout.row, styles.remarks]}>

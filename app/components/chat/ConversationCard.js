@@ -47,7 +47,7 @@ export function ConversationCard({ peer, job, time, now, line, unreadCount = 0, 
             {text}
           </Text>
           {unread && (
-            <View role="img" aria-label={`${unreadCount} unread`}>
+            <View collapsable={false} role="img" aria-label={`${unreadCount} unread`}>
               <CountBadge count={unreadCount} color="action" />
             </View>
           )}

@@ -26,12 +26,13 @@ function withLinks(body, color) {
   return [...pieces, body.slice(from)];
 }
 
-export function MessageText({ body, mine }) {
+export function MessageText({ body, author, mine }) {
   const shown = body.trimEnd();
   return (
     <Text
       variant={FEW_EMOJI.test(shown) ? 'emoji' : 'large'}
       color={mine ? 'onBrand' : 'text'}
+      accessibilityHint={`From ${author}`}
       style={styles.text}
     >
       {HAS_LINK.test(shown) ? withLinks(shown, mine ? 'onBrand' : 'action') : shown}

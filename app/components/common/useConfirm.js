@@ -30,7 +30,11 @@ export function useConfirm() {
       onClose={() => answer(false)}
       onDismiss={onDismiss}
     >
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+      >
         <Text role="heading" aria-level={2} variant="title">
           {question.title}
         </Text>

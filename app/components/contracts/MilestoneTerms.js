@@ -2,6 +2,7 @@ import { formatMoney } from '@freelancer-client-work/rules';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
+import { useRoomyText } from '../../styles/useRoomyText';
 import { formatDate } from '../../utils/dates';
 import { Text } from '../common/Text';
 
@@ -10,7 +11,7 @@ export function MilestoneTerms({ milestone, currency, children }) {
   const { title, dueDate, amount } = milestone;
   return (
     <View style={styles.terms}>
-      <View style={[layout.fill, layout.tight]}>
+      <View style={[useRoomyText(), layout.tight]}>
         <Text variant="heading">{title}</Text>
         <Text variant="small" color="muted">
           {dueDate ? `Due ${formatDate(dueDate)}` : 'No due date'}
@@ -25,6 +26,6 @@ export function MilestoneTerms({ milestone, currency, children }) {
 }
 
 const styles = StyleSheet.create({
-  terms: { flexDirection: 'row', gap: space.md },
+  terms: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   end: { alignItems: 'flex-end', gap: space.xs },
 });

@@ -1,6 +1,7 @@
 import { formatMoney } from '@freelancer-client-work/rules';
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
+import { useRoomyText } from '../../styles/useRoomyText';
 import { Badge } from '../common/Badge';
 import { Text } from '../common/Text';
 
@@ -9,7 +10,7 @@ export function RunningTotal({ tally: { sum, total, short, over }, currency }) {
   const money = (amount) => formatMoney(amount, currency);
   return (
     <View aria-live="polite" style={layout.wrap}>
-      <Text variant="label" style={layout.fill}>
+      <Text variant="label" style={useRoomyText()}>
         Milestones: {money(sum)}
         {total && ` of ${money(total)}`}
       </Text>

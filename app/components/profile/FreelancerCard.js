@@ -1,6 +1,7 @@
 import { formatMoney, matchingSkills, plural } from '@freelancer-client-work/rules';
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
+import { useRoomyText } from '../../styles/useRoomyText';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -43,8 +44,8 @@ export function FreelancerCard({ freelancer, job, onPress, onInvite }) {
         </PersonRow>
         <SkillChips skills={skills} matching={matching} most={4} />
       </Tap>
-      <View style={[layout.row, layout.divided]}>
-        <View style={layout.fill}>
+      <View style={[layout.wrap, layout.divided]}>
+        <View style={useRoomyText()}>
           <Text variant="label" color={matching.length > 0 ? 'success' : 'muted'}>
             {`${matching.length} of ${plural(job.skills.length, 'skill')}`}
           </Text>

@@ -1,3 +1,4 @@
+import { CLOSED_NOTICES, messagePreview } from '@freelancer-client-work/rules';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,8 +9,14 @@ import { useUnblock } from '../../../hooks/account';
 import { useComposer } from '../../../hooks/useComposer';
 import { colors } from '../../../styles/tokens';
 import { copy } from '../../../utils/copy';
+import { useNews } from '../../../utils/useNews';
 
 const countRetryable = ({ entries }) => entries.filter(({ failure }) => failure?.retryable).length;
+
+function lastFailure({ entries }) {
+  const entry = entries.findLast(({ failure }) => failure);
+  return entry && `Not sent: ${messagePreview(entry)}`;
+}
 
 /** The composer, or why there is none. Only this part is drawn again by a keystroke. */
 export function Footer({ ref, thread, conversation, nameOf, onSent }) {
@@ -19,6 +26,8 @@ export function Footer({ ref, thread, conversation, nameOf, onSent }) {
   const unblock = useUnblock();
   const { timeline } = thread;
   const failed = useSyncExternalStore(timeline.subscribe, () => countRetryable(timeline.get()));
+  useNews(useSyncExternalStore(timeline.subscribe, () => lastFailure(timeline.get())));
+  useNews(CLOSED_NOTICES[closedReason]);
 
   return (
     <View style={[styles.footer, { paddingBottom: bottom }]}>
