@@ -1,6 +1,6 @@
 import { messagePreview } from '@freelancer-client-work/rules';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useLayoutEffect } from 'react';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useLayoutEffect, useSyncExternalStore } from 'react';
 import { useSession } from '../context/session';
 import { announce } from '../utils/announce';
 import { useStore } from '../utils/useStore';
@@ -9,12 +9,18 @@ import { useOnline } from './useOnline';
 
 const MATCHES_AT_ONCE = 4;
 
+const hearNothing = () => () => {};
+
 export const useUnreadTotal = () => useStore(useSession().chat.unreadTotal);
 
 /** The live list of conversations, in the shape of a `useList` query. */
 export function useConversations() {
   const { chat } = useSession();
-  const { items, status, error, hasMore, loadingMore } = useStore(chat.list);
+  const { items, status, error, hasMore, loadingMore } = useSyncExternalStore(
+    // While a conversation covers the list, each of its messages would draw the list again.
+    useIsFocused() ? chat.list.subscribe : hearNothing,
+    chat.list.get,
+  );
   const online = useOnline();
   return {
     data: status === 'ready' ? { items } : undefined,
@@ -60,6 +66,25 @@ export function useThread(id, seq) {
     [chat, id],
   );
   return thread;
+}
+
+/** It is drawn a task after it changes, so that a send leaves first and a burst is drawn once. */
+export function useTimeline({ timeline }) {
+  const subscribe = useCallback(
+    (draw) => {
+      let timer;
+      const stop = timeline.subscribe(() => {
+        clearTimeout(timer);
+        timer = setTimeout(draw);
+      });
+      return () => {
+        stop();
+        clearTimeout(timer);
+      };
+    },
+    [timeline],
+  );
+  return useSyncExternalStore(subscribe, timeline.get);
 }
 
 export const useBlock = () => useAction('block', useSession().api.blocks.add);

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-const NEAR_END = 96;
+const NEAR_END = 24;
 const LIT_FOR = 2500;
 // For its first 100 ms FlashList holds on to an index, so a page put above would move it.
 const SETTLES_IN = 150;
@@ -43,9 +43,10 @@ export function usePlace(list, latest) {
   const faded = useElapsed(loaded && lit, LIT_FOR);
   const following = useRef(!opening.anchor);
   const lastOffset = useRef(0);
+  const lastCount = useRef(latest.entries.length);
 
   const timeline = settled ? latest : opening;
-  const { hasNewer } = timeline;
+  const { entries, hasNewer } = timeline;
 
   function follow(follows) {
     following.current = follows;
@@ -60,6 +61,12 @@ export function usePlace(list, latest) {
   function keepUp(glide) {
     if (!following.current || hasNewer) return;
     list.current?.getNativeScrollRef()?.scrollToEnd({ animated: glide });
+  }
+
+  // A browser reports the new size a frame or two after this.
+  function onCommitLayoutEffect() {
+    if (entries.length > lastCount.current) keepUp(animated);
+    lastCount.current = entries.length;
   }
 
   function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
@@ -87,6 +94,7 @@ export function usePlace(list, latest) {
       ...openingProps(opening),
       onLoad,
       onScroll,
+      onCommitLayoutEffect,
       onContentSizeChange: () => keepUp(animated && settled),
       onLayout: () => keepUp(false),
     },

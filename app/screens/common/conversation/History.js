@@ -4,9 +4,9 @@ import { Timeline } from '../../../components/chat/Timeline';
 import { TimelineSkeleton } from '../../../components/chat/TimelineSkeleton';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { NotLoaded } from '../../../components/common/NotLoaded';
+import { useTimeline } from '../../../hooks/chat';
 import { useOnline } from '../../../hooks/useOnline';
 import { layout } from '../../../styles/layout';
-import { useStore } from '../../../utils/useStore';
 
 function Nothing({ timeline: { status, error, hasOlder, pagingError }, conversation, thread }) {
   const online = useOnline();
@@ -32,7 +32,7 @@ function useJumpCount(anchor) {
 
 /** The messages, or why there are none to show. */
 export function History({ ref, thread, conversation, actions }) {
-  const timeline = useStore(thread.timeline);
+  const timeline = useTimeline(thread);
   const jumps = useJumpCount(timeline.anchor);
   if (timeline.entries.length === 0) {
     return (
