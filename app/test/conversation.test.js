@@ -23,7 +23,7 @@ async function openConversation(first) {
   await clientSays(first);
   await launch(freelancer);
   await tap('Messages, 1 waiting', 'tab');
-  await tap(/^D?\s?Daniel Reed/);
+  await tap(/Daniel Reed/);
   await screen.findByTestId('bubble');
   return { clientSays, asClient: (path = '') => client.http.get(`/conversations/${id}${path}`) };
 }
@@ -34,7 +34,7 @@ test('a message is read, answered by a long press, and the next one is announced
   await waitFor(async () => expect((await asClient()).peerReadSeq).toBe(1));
 
   await fireEvent(screen.getByTestId('bubble'), 'longPress');
-  await tap('Reply');
+  await tap(/Reply$/);
   await sees('Replying to Daniel Reed');
   await type('Message', 'Inter');
   await tap('Send');
@@ -59,7 +59,7 @@ test("a link opens in the phone's browser, and Copy takes the whole text", async
   expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/brief');
 
   await tap(/^Options for message/);
-  await tap('Copy');
-  await sees('Copied');
+  await tap(/Copy$/);
+  await sees(/Copied/);
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith(text);
 });
