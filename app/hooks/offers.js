@@ -9,6 +9,13 @@ export function useWaitingOffers() {
   return useList('offer', api.offers.list, WAITING);
 }
 
+/** The offer on this job that already waits for this freelancer's answer, if there is one. */
+export function useWaitingOffer(jobId, freelancerId) {
+  const { api } = useSession();
+  const { data } = useList('offer', api.offers.list, { ...WAITING, jobId });
+  return data?.items.find((offer) => offer.freelancerId === freelancerId);
+}
+
 export function useOffer(id) {
   const { api } = useSession();
   return useRecord('offer', api.offers.get, id, { fromLists: true });

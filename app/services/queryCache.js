@@ -10,6 +10,7 @@ const LARGEST_QUERY = 300_000;
 const BUDGET = 1_000_000;
 const SAVED_PAGES = 2;
 const SAVE_DELAY = SECOND / 4;
+const RETRY_EVERY = 15 * SECOND;
 
 export const createQueryClient = () =>
   new QueryClient({
@@ -19,6 +20,8 @@ export const createQueryClient = () =>
         // Kept for the whole session, since they are what shows offline.
         gcTime: Infinity,
         retry: (failures, { code }) => failures < 1 && code !== 'timeout' && isRetryable(code),
+        // Otherwise a section that failed to load, such as the invitations, would stay away unseen.
+        refetchInterval: ({ state }) => isRetryable(state.error?.code) && RETRY_EVERY,
       },
       // By default a mutation would wait offline and run later, which could queue a payment.
       mutations: { networkMode: 'always', gcTime: 0 },

@@ -166,8 +166,13 @@ test('paying again after the answer was lost charges once', async ({ open, marke
   const loseAnswer = (route) => route.fetch().then(() => route.abort());
   await phone.page.route('**/fund', loseAnswer, { times: 1 });
   await phone.within(FIRST).tap('Fund');
+  // Hearing that it is funded would close the sheet.
+  await phone.page.route('**/contracts/*', (route) => route.abort());
   await phone.tap('Pay $100');
   await expect(phone.alert("Can't reach the server").last()).toBeVisible();
+  await phone.page.route('**/fund', (route) =>
+    phone.page.unroute('**/contracts/*').then(() => route.continue()),
+  );
   await phone.tap('Pay $100');
   await phone.within(FIRST).sees('Funded');
   expect(await moneyMoved(market, deal)).toEqual(['charge']);

@@ -1,4 +1,5 @@
 // What hurried people and weak connections do to the app.
+import { SECOND } from '@freelancer-client-work/rules';
 import { startChat } from '../../server/test/support/chat.js';
 import { hire, JOB, postJob, propose, sendOffer } from '../../server/test/support/samples.js';
 import { withChat } from './support/chat.js';
@@ -102,4 +103,42 @@ test("a contract's chat shortcut works offline", async ({ market, open }) => {
   await ama.tap('Message');
 
   await expect(ama.bubble('The brief')).toBeVisible();
+});
+
+test('a sheet closes when the other side takes its move away', async ({ market, open }) => {
+  const { client, freelancer, job } = await aboutToInvite(market);
+  const contract = await hire(client, job, freelancer);
+  const dan = await open(client, `contracts/${contract.id}`);
+  await dan.within('First sketches').tap('Fund');
+  await expect(dan.button('Pay $100')).toBeVisible();
+
+  await freelancer.post(`/contracts/${contract.id}/end`);
+
+  await expect(dan.dialog()).toBeHidden();
+  await dan.sees('Ended');
+});
+
+test('the offer form leads to the offer that is already waiting', async ({ market, open }) => {
+  const { client, freelancer, job } = await aboutToInvite(market);
+  await sendOffer(client, job, freelancer);
+  const dan = await open(client, `jobs/${job.id}/offer/${freelancer.id}`);
+
+  await dan.sees('This freelancer already has your offer');
+  await expect(dan.button('Send offer')).toBeDisabled();
+  await dan.tap('View offer');
+  await dan.sees('Offer sent');
+});
+
+test('invitations that failed to load appear by themselves', async ({ market, open }) => {
+  const { freelancer } = await invited(market);
+  const ama = await open(freelancer, 'favicon.ico');
+  await ama.page.clock.install();
+  await ama.page.route(/\/(jobs|invitations)(\?|$)/, (route) => route.fulfill({ status: 503 }));
+  await ama.page.goto(`${market.url}/app/`);
+  await ama.sees("That didn't load");
+
+  await ama.page.unrouteAll();
+  await ama.page.clock.fastForward(15 * SECOND);
+
+  await expect(ama.button(/Logo redesign.* left/)).toBeVisible();
 });

@@ -6,8 +6,8 @@ import {
 } from '@freelancer-client-work/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
+import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Card';
-import { EmptyState } from '../../components/common/EmptyState';
 import { Hero } from '../../components/common/Hero';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
@@ -19,7 +19,8 @@ import { RunningTotal } from '../../components/offers/RunningTotal';
 import { ROUTES } from '../../constants/routes';
 import { useFreelancer } from '../../hooks/freelancers';
 import { useJob } from '../../hooks/jobs';
-import { useSendOffer } from '../../hooks/offers';
+import { useSendOffer, useWaitingOffer } from '../../hooks/offers';
+import { LinkButton } from '../common/LinkButton';
 import { SubmitBar } from '../common/SubmitBar';
 import { useEditor } from '../common/useEditor';
 
@@ -29,7 +30,7 @@ const startingTerms = (hourly, amount) =>
 function FixedPriceBar({ control, currency, ...button }) {
   const tally = tallyMilestones(useWatch({ control }));
   return (
-    <SubmitBar {...button} disabled={tally.wrong}>
+    <SubmitBar {...button} disabled={button.disabled || tally.wrong}>
       <RunningTotal tally={tally} currency={currency} />
     </SubmitBar>
   );
@@ -49,7 +50,11 @@ function OfferForm({ job, freelancerId, bid }) {
     leave: ({ id }) => navigation.replace(ROUTES.offer, { id }),
   });
 
-  const button = { title: 'Send offer', busy: isSubmitting, onPress: save };
+  const waiting = useWaitingOffer(job.id, freelancerId);
+  // The news of this very offer can arrive before the reply to it.
+  const bar = !isSubmitting && barToOffering({ job, offered: Boolean(waiting) });
+
+  const button = { title: 'Send offer', busy: isSubmitting, disabled: Boolean(bar), onPress: save };
   const footer = hourly ? (
     <SubmitBar {...button} />
   ) : (
@@ -58,6 +63,13 @@ function OfferForm({ job, freelancerId, bid }) {
 
   return (
     <Screen footer={footer}>
+      {bar && (
+        <Banner tone="pending" icon="lock-closed" title={bar}>
+          {waiting && (
+            <LinkButton small title="View offer" to={ROUTES.offer} params={{ id: waiting.id }} />
+          )}
+        </Banner>
+      )}
       <Hero
         title={name ? `Hire ${name}` : 'Hire'}
         subtitle={`${job.title} · Budget ${formatPrice(job.budget, job)}`}
@@ -86,11 +98,7 @@ export function SendOfferScreen({ route }) {
   const { jobId, freelancerId, bid } = route.params;
   return (
     <QueryScreen query={useJob(jobId)}>
-      {(job) => {
-        const bar = barToOffering({ job });
-        if (bar) return <EmptyState icon="lock-closed-outline" title="No more offers" text={bar} />;
-        return <OfferForm key={job.budgetType} job={job} freelancerId={freelancerId} bid={bid} />;
-      }}
+      {(job) => <OfferForm key={job.budgetType} job={job} freelancerId={freelancerId} bid={bid} />}
     </QueryScreen>
   );
 }

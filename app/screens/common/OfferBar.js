@@ -115,7 +115,11 @@ export function OfferBar({ offer, state }) {
           onPress={() => navigation.replace(ROUTES.sendOffer, { jobId, freelancerId })}
         />
       )}
-      <DeclineSheet offer={offer} visible={declining} onClose={() => setDeclining(false)} />
+      <DeclineSheet
+        offer={offer}
+        visible={declining && can('decline')}
+        onClose={() => setDeclining(false)}
+      />
       {dialog}
     </BottomBar>
   );

@@ -15,14 +15,16 @@ import { ROUTES } from '../../constants/routes';
 import { useSession } from '../../context/session';
 import { useMe } from '../../hooks/account';
 import { useHasProposalDraft } from '../../hooks/proposals';
+import { useOnline } from '../../hooks/useOnline';
 import { formatDate } from '../../utils/dates';
 
 function Actions({ job: { id, deal, barToProposing, partial } }) {
   const navigation = useNavigation();
+  const stranded = !useOnline() && partial;
   // A draft stays within reach after the job stops taking proposals.
   const onlyDraft = useHasProposalDraft(id) && Boolean(barToProposing);
   return (
-    <BottomBar note={barToProposing}>
+    <BottomBar note={stranded ? 'You need a connection for this.' : barToProposing}>
       {deal && (
         <Button
           kind="secondary"

@@ -1,4 +1,4 @@
-import { canAddMilestone, MOST_MILESTONES } from '@freelancer-client-work/rules';
+import { canAddMilestone, canMoveMilestone, MOST_MILESTONES } from '@freelancer-client-work/rules';
 import { useState } from 'react';
 import { Button } from '../../../components/common/Button';
 import { SectionTitle } from '../../../components/common/SectionTitle';
@@ -16,6 +16,11 @@ export function Milestones({ contract }) {
   const open = (next, subject) => setSheet({ move: next, milestone: subject, visible: true });
   const MoveSheet = MILESTONE_SHEETS[move];
   const { milestones } = contract;
+  const current = milestones.find(({ id }) => id === milestone?.id);
+  // The other side can take the move away while its sheet is open.
+  const possible = milestone
+    ? Boolean(current) && canMoveMilestone(move, role, current, contract)
+    : canAddMilestone(role, contract);
 
   return (
     <>
@@ -42,8 +47,8 @@ export function Milestones({ contract }) {
         <MoveSheet
           key={JSON.stringify(milestone)}
           contract={contract}
-          milestone={milestones.find(({ id }) => id === milestone?.id) ?? milestone}
-          visible={visible}
+          milestone={current ?? milestone}
+          visible={visible && possible}
           onClose={() => setSheet((sheet) => ({ ...sheet, visible: false }))}
         />
       )}
