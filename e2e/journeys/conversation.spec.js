@@ -246,6 +246,7 @@ test('a conversation with a deleted account can be read, and says why it is clos
   await expect(ama.alert('deleted their account')).toBeVisible();
   await expect(ama.heading('Deleted user')).toBeVisible();
   await ama.inView('Goodbye');
+  await expect(ama.button('Go to the latest message')).toBeHidden();
   await ama.inspect('conversation-peer-deleted');
 });
 

@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-const NEAR_END = 24;
+// More than the list's footer, which a short list opens with out of view.
+const NEAR_END = 40;
 const LIT_FOR = 2500;
 // For its first 100 ms FlashList holds on to an index, so a page put above would move it.
 const SETTLES_IN = 150;
@@ -62,6 +63,11 @@ export function usePlace(list, latest) {
     if (!following.current || hasNewer) return;
     list.current?.getNativeScrollRef()?.scrollToEnd({ animated: glide });
   }
+
+  const onSettled = useEffectEvent(() => keepUp(animated));
+  useEffect(() => {
+    if (settled) onSettled();
+  }, [settled]);
 
   // A browser reports the new size a frame or two after this.
   function onCommitLayoutEffect() {
