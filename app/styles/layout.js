@@ -3,7 +3,8 @@ import { colors, space } from './tokens';
 
 /** The arrangements that nearly every component needs. */
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  // Without the minimum, a browser lets one long word push its neighbours out of the row.
+  fill: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wideRow: { flexDirection: 'row', alignItems: 'center', gap: space.md },

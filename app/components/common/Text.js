@@ -6,12 +6,7 @@ export function Text({ variant = 'body', color = 'text', centred, style, ...prop
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[
-        type[variant],
-        { color: colors[color], minWidth: 0 },
-        centred && { textAlign: 'center' },
-        style,
-      ]}
+      style={[type[variant], { color: colors[color] }, centred && { textAlign: 'center' }, style]}
       {...props}
     />
   );
