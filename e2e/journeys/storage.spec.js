@@ -1,6 +1,9 @@
 import { startChat } from '../../server/test/support/chat.js';
-import { openChat } from './support/chat.js';
+import { openRelease, releasedVersions } from '../../server/test/support/releases.js';
+import { openApp, PHONE } from './support/browser.js';
+import { openChat, withChat } from './support/chat.js';
 import { expect, test } from './support/fixtures.js';
+import { phoneOn } from './support/phone.js';
 
 const savedValues = (phone) => phone.page.evaluate(() => ({ ...localStorage }));
 
@@ -40,3 +43,26 @@ test('a damaged value in storage does not stop the app from starting', async ({ 
     await expect(phone.composer).toHaveValue('');
   }
 });
+
+for (const version of releasedVersions()) {
+  test(`the outbox and drafts saved by ${version} open whole`, async ({ browser }) => {
+    const { market, world, storage, typed, close } = await openRelease(version);
+    const context = await browser.newContext(PHONE);
+    const page = await openApp(
+      context,
+      market.url,
+      world.freelancer,
+      `messages/${world.conversation.id}`,
+    );
+    const phone = withChat(phoneOn(page));
+    await restartWith(phone, storage);
+
+    await expect(phone.composer).toHaveValue(typed.draft);
+    await phone.tap('Retry');
+    await expect(phone.ticks(typed.unsent, 'Sent')).toBeVisible();
+    await page.goto(`${market.url}/app/jobs/${world.job.id}/propose`);
+    await expect(phone.field('Cover letter')).toHaveValue(typed.coverLetter);
+    await context.close();
+    await close();
+  });
+}

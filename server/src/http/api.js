@@ -67,7 +67,7 @@ function mount(app, ctx, route, tag) {
       };
       reply.code(status).header('cache-control', 'no-store');
       const result = await route.run(ctx, input);
-      return reply.statusCode === 204 ? null : result;
+      return status === 204 ? reply.send() : result;
     },
   });
 }

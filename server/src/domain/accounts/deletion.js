@@ -84,6 +84,12 @@ export async function deleteAccount(ctx, user, { password }) {
       'delete your account',
     );
     await closeConversations(tx, user);
+    // A message can be stored until its conversation is closed, and its notice has the name.
+    await tx.db
+      .deleteFrom('notifications')
+      .where('actorId', '=', user.id)
+      .where('type', '=', 'message')
+      .execute();
     await eraseDealings(tx, user);
     await eraseJobs(tx, user);
     await destroyUnusedAttachments(tx, user.id);
