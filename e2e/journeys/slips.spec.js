@@ -1,8 +1,17 @@
 // What hurried people and weak connections do to the app.
 import { SECOND } from '@freelancer-client-work/rules';
 import { startChat } from '../../server/test/support/chat.js';
-import { hire, JOB, postJob, propose, sendOffer } from '../../server/test/support/samples.js';
-import { withChat } from './support/chat.js';
+import { HEIC, pdf, png } from '../../server/test/support/files.js';
+import {
+  hire,
+  JOB,
+  postJob,
+  propose,
+  sendOffer,
+  upload,
+} from '../../server/test/support/samples.js';
+import { openChat, withChat } from './support/chat.js';
+import { attach } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
 import { aboutToInvite, invited } from './support/invited.js';
 
@@ -141,4 +150,34 @@ test('invitations that failed to load appear by themselves', async ({ market, op
   await ama.page.clock.fastForward(15 * SECOND);
 
   await expect(ama.button(/Logo redesign.* left/)).toBeVisible();
+});
+
+test('the conversation stays at its end while ten mixed files go out', async ({ market, open }) => {
+  const chat = await startChat(market);
+  const [tall, wide] = await Promise.all([png(400, 600), png(600, 400)]);
+  for (const file of [
+    ['Brief.pdf', pdf()],
+    ['Sketch.png', wide],
+  ]) {
+    const { id } = await upload(chat.client, ...file);
+    await chat.client.say({
+      attachmentId: id,
+      body: 'Here is what we have so far, to start from.',
+    });
+  }
+  await chat.client.say('Send everything that you have, in any order that you like.');
+  const ama = await openChat(open, chat.freelancer, chat.id);
+  const pictures = [wide, tall, tall, tall, tall, tall, wide].map((bytes, i) => [
+    `${i}.png`,
+    bytes,
+  ]);
+  const others = { 'a.heic': HEIC, 'b.pdf': pdf(), 'c.heic': HEIC };
+  await attach(ama, 'Attach a file', { ...Object.fromEntries(pictures), ...others });
+  await ama.sees('10 files');
+
+  await ama.tap('Send');
+
+  await expect.poll(async () => (await chat.client.conversation()).lastSeq).toBe(13);
+  await expect(ama.text(/^Sent$/)).toBeInViewport();
+  await expect(ama.button('Go to the latest message')).toBeHidden();
 });

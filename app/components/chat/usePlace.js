@@ -43,7 +43,7 @@ export function usePlace(list, latest) {
   const lit = opening.anchor?.reason === 'jump';
   const faded = useElapsed(loaded && lit, LIT_FOR);
   const following = useRef(!opening.anchor);
-  const lastOffset = useRef(0);
+  const last = useRef({ offset: 0, height: 0 });
   const lastCount = useRef(latest.entries.length);
 
   const timeline = settled ? latest : opening;
@@ -78,9 +78,12 @@ export function usePlace(list, latest) {
   function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const toEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
     // Only moving up lets go of the end. On the way down, the list may be catching up with it.
-    const movedUp = contentOffset.y < lastOffset.current;
-    lastOffset.current = contentOffset.y;
+    // It also moves up by itself, when new rows turn out shorter than it guessed.
+    const shrank = contentSize.height < last.current.height;
+    const movedUp = contentOffset.y < last.current.offset && !shrank;
+    last.current = { offset: contentOffset.y, height: contentSize.height };
     follow(!hasNewer && (toEnd < NEAR_END || (following.current && !movedUp)));
+    if (shrank && toEnd >= NEAR_END) keepUp(false);
   }
 
   function onLoad() {
