@@ -48,9 +48,10 @@ test('a mistake stops the start with one plain line', async () => {
 });
 
 test('the data folder is private, and the server ends cleanly with a socket open', async (t) => {
-  const { env } = await scratch(t);
+  const { env, running } = await scratch(t);
   const DATA_DIR = join(env.DATA_DIR, 'new');
   const server = await startProcess({ ...env, DATA_DIR });
+  running.push(() => server.stop('SIGKILL'));
   const person = await server.client();
   await Promise.all([person.connect(), upload(person, 'notes.txt', 'Notes')]);
   const open = ['', ...readdirSync(DATA_DIR, { recursive: true })].filter(

@@ -21,8 +21,12 @@ function adapterPool(config, log) {
   pool.on('connect', (client) =>
     client.once('end', () => held.has(client) && client.release(true)),
   );
+  // Nor does it stop reconnecting if it is closed while it connects.
+  const never = new Promise(() => {});
+  pool.on('acquire', (client) => pool.ending && client.end());
   return {
-    pool,
+    query: (...args) => pool.query(...args),
+    connect: () => (pool.ending ? never : pool.connect()),
     async close() {
       const ended = pool.end();
       for (const client of held) client.end();
@@ -33,9 +37,7 @@ function adapterPool(config, log) {
 
 export function createRelay(io, config, log, { onCall, onLoss }) {
   const connections = adapterPool(config, log);
-  io.adapter(
-    createAdapter(connections.pool, { errorHandler: (error) => log.debug(error.message) }),
-  );
+  io.adapter(createAdapter(connections, { errorHandler: (error) => log.debug(error.message) }));
 
   const from = randomUUID();
   const peers = new Map();

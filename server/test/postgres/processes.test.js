@@ -4,6 +4,7 @@ import { DAY } from '@freelancer-client-work/rules';
 import { sql } from 'kysely';
 import { startChat } from '../support/chat.js';
 import { eventually, refused } from '../support/checks.js';
+import { scratchMarketplace } from '../support/database.js';
 import { startMarketplace } from '../support/marketplace.js';
 import { caller } from '../support/person.js';
 import { startProcess } from '../support/process.js';
@@ -111,4 +112,10 @@ test('sweeps that run in two processes at once act once', async (t) => {
     (await person.get('/notifications')).items.map(({ type }) => type).sort();
   assert.deepEqual(await types(client), ['invitation_response', 'offer_response']);
   assert.deepEqual(await types(freelancer), ['invitation', 'invitation', 'new_job', 'offer']);
+});
+
+test('a process stops cleanly, also while its adapter is still connecting', async (t) => {
+  const { env, remove } = await scratchMarketplace();
+  t.after(remove);
+  for (let round = 0; round < 3; round++) assert.equal(await (await startProcess(env)).stop(), 0);
 });

@@ -13,8 +13,8 @@ export const command = (env, ...args) =>
     execFile(
       process.execPath,
       [COMMAND, ...args],
-      { env: withPath(env) },
-      (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
+      { env: withPath(env), timeout: 120_000, killSignal: 'SIGKILL' },
+      (error, stdout, stderr) => resolve({ code: error ? error.code : 0, stdout, stderr }),
     );
   });
 
