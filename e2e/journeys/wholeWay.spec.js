@@ -41,7 +41,7 @@ test('two people go from sign-up to a paid contract to deleting both accounts, b
 
   await ama.tap(/New offer/);
   await ama.tap('Accept');
-  await dan.tap('Open contract');
+  await dan.tap('View contract');
   await dan.tap('Fund');
   await dan.tap('Pay $280');
 
