@@ -78,7 +78,7 @@ test('a client invites, a freelancer answers, and they chat with a screenshot an
     await daniel.say('Could I see one of those marks?');
     await expect(ama.tab('Messages, 1 waiting')).toBeVisible();
     await ama.tab('Messages').click();
-    await ama.tap(/^Daniel Reed, Logo redesign, 1 unread/);
+    await ama.tap(/^Daniel Reed.*Could I see one.*1 unread/);
     await expect(ama.bubble('Could I see one')).toBeVisible();
     await expect(daniel.ticks('Could I see one', 'Seen')).toBeVisible();
   });
