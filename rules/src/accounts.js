@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { amount, optional, skills, text } from './fields.js';
 import { NOTIFICATION_TYPES } from './notifications.js';
 
-export const ROLES = ['freelancer', 'client'];
+const ROLES = ['freelancer', 'client'];
 export const DELETED_USER = 'Deleted user';
 
 export const PROFILE_LIMITS = {

@@ -5,7 +5,7 @@ import { HOUR, SECOND } from './time.js';
 
 export const MESSAGE_LENGTH = 10_000;
 export const REPORT_LENGTH = 1000;
-export const DELETE_WINDOW = HOUR;
+const DELETE_WINDOW = HOUR;
 /** How long a message sends itself before it waits for Retry. */
 export const SEND_DEADLINE = 30 * SECOND;
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { parseAmount, toHundredths } from './money.js';
 import { formatCount, skillKey, textLength } from './text.js';
 
-export const SKILL_LENGTH = 50;
+const SKILL_LENGTH = 50;
 export const SEARCH_LENGTH = 200;
 
 // PostgreSQL refuses NUL, and half a surrogate pair would come back from either engine changed.

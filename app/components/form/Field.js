@@ -5,7 +5,7 @@ import { colors, radius, size, space } from '../../styles/tokens';
 import { announceShown } from '../../utils/announce';
 import { Text } from '../common/Text';
 
-export function FieldError({ message }) {
+function FieldError({ message }) {
   useEffect(() => announceShown(message), [message]);
   return (
     <Text role="alert" variant="small" color="dangerDeep" style={layout.shrink}>

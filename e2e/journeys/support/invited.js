@@ -1,6 +1,6 @@
 import { invite, postJob } from '../../../server/test/support/samples.js';
 
-export const DESIGNER = {
+const DESIGNER = {
   title: 'Brand and packaging designer',
   bio: 'Ten years of marks and labels for small food and drink makers.',
   skills: ['Branding', 'Illustrator', 'Packaging'],

@@ -50,7 +50,7 @@ export async function withParties(ctx, rows) {
   });
 }
 
-export const presentAll = async (ctx, kind, user, rows) =>
+const presentAll = async (ctx, kind, user, rows) =>
   rows.length === 0 ? [] : kind.present(ctx, await withParties(ctx, rows), user);
 
 export const presentOne = async (ctx, kind, user, row) =>

@@ -5,7 +5,7 @@ import { listOwnJobs, readJob } from '../../domain/jobs/reading.js';
 import { searchJobs } from '../../domain/jobs/search.js';
 import { count, listOf, money, oneOf, paging, person, time, uuid } from '../shapes.js';
 
-export const jobRecord = z.object({
+const jobRecord = z.object({
   id: uuid,
   clientId: uuid,
   client: person,
