@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { useSession } from '../context/session';
+import { newId } from '../services/ids';
 import { useAction, useList, useRecord } from './queries';
 
 export function useContracts() {
@@ -21,7 +23,18 @@ export function useMilestone(id) {
   return useRecord('milestone', api.milestones.get, id);
 }
 
-/** `move` names a call of the milestones API. `id` is the milestone's, or for `add` the contract's. */
+/** It keeps one id until it succeeds, so that trying again after a lost reply adds nothing. */
+export function useAddMilestone(contractId) {
+  const { api } = useSession();
+  const [id, setId] = useState(newId);
+  return useAction('milestone', async (form) => {
+    const milestone = await api.milestones.add(contractId, { ...form, id });
+    setId(newId());
+    return milestone;
+  });
+}
+
+/** `move` names a call of the milestones API. */
 export function useMilestoneMove(id, move) {
   const { api } = useSession();
   return useAction('milestone', (form) => api.milestones[move](id, form));

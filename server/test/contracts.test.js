@@ -208,3 +208,17 @@ test('an active contract refuses a block and a deletion, and an ended one outliv
   assert.deepEqual([kept.client.displayName, kept.job.title], ['Deleted user', 'Logo redesign']);
   assert.deepEqual([kept.partyDeleted, kept.milestones.length], [true, 2]);
 });
+
+test('adding a milestone again after a lost reply adds nothing, unless its terms differ', async () => {
+  const { client, contract } = await startContract(market);
+  const milestone = { ...EXTRA, id: crypto.randomUUID() };
+  const count = async () => (await client.get(`/contracts/${contract.id}`)).milestones.length;
+  const before = await count();
+
+  const [first, again] = await Promise.all([1, 2].map(() => add(client, contract, milestone)));
+  assert.deepEqual(again.body, first.body);
+  assert.equal(await count(), before + 1);
+
+  await add(client, contract, { ...milestone, title: 'Something else' });
+  assert.equal(await count(), before + 2);
+});

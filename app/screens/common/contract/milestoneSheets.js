@@ -10,12 +10,14 @@ import { Banner } from '../../../components/common/Banner';
 import { BLANK_MILESTONE, MilestoneFields } from '../../../components/contracts/MilestoneFields';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { TextField } from '../../../components/form/TextField';
-import { useMilestoneMove } from '../../../hooks/contracts';
+import { useAddMilestone, useMilestoneMove } from '../../../hooks/contracts';
 import { FormSheet } from '../FormSheet';
 
 /** Edits `milestone`, or without one adds one. */
 function TermsSheet({ contract, milestone, ...sheet }) {
-  const save = useMilestoneMove((milestone ?? contract).id, milestone ? 'edit' : 'add');
+  const add = useAddMilestone(contract.id);
+  const edit = useMilestoneMove(milestone?.id, 'edit');
+  const save = milestone ? edit : add;
   return (
     <FormSheet
       {...sheet}

@@ -57,13 +57,19 @@ export const storedMilestone = ({ amount, ...rest }) => ({
   amount: amount && toHundredths(amount),
 });
 
-export const addMilestone = (ctx, user, contractId, form) =>
+/** Repeating an `id` with the same terms, as after a lost reply, adds nothing. */
+export const addMilestone = (ctx, user, contractId, { id, ...form }) =>
   transact(ctx, async (tx) => {
     const contract = await lockOwnContract(tx, user, contractId);
     if (!canAddMilestone(user.role, contract)) {
       throw conflict(
         contract.status === 'active' ? 'An hourly contract has no milestones.' : ENDED,
       );
+    }
+    const terms = { contractId, ...storedMilestone(form), dueDate: form.dueDate ?? null };
+    const earlier = id && (await selectMilestones(tx).where('id', '=', id).executeTakeFirst());
+    if (earlier && Object.keys(terms).every((name) => earlier[name] === terms[name])) {
+      return presentMilestone(earlier);
     }
     const others = await selectMilestones(tx).where('contractId', '=', contractId).execute();
     if (others.length >= MOST_MILESTONES) {
@@ -74,7 +80,7 @@ export const addMilestone = (ctx, user, contractId, form) =>
     }
     const row = await tx.db
       .insertInto('milestones')
-      .values({ ...storedMilestone(form), id: randomUUID(), contractId, createdAt: tx.now })
+      .values({ ...terms, id: id && !earlier ? id : randomUUID(), createdAt: tx.now })
       .returningAll()
       .executeTakeFirst();
     announce(tx, CONTRACTS, contract);

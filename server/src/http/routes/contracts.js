@@ -1,5 +1,6 @@
 import {
   fundingForm,
+  id,
   MILESTONE_MOVES,
   milestoneForm,
   milestoneNoteForm,
@@ -81,7 +82,7 @@ export const contractRoutes = [
     url: '/contracts/:id/milestones',
     summary: 'Add a milestone',
     role: 'client',
-    body: milestoneForm,
+    body: milestoneForm.extend({ id: id.optional() }),
     status: 201,
     response: milestoneRecord,
     run: (ctx, { user, params, body }) => addMilestone(ctx, user, params.id, body),
