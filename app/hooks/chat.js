@@ -1,9 +1,9 @@
 import { messagePreview } from '@freelancer-client-work/rules';
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useLayoutEffect, useSyncExternalStore } from 'react';
+import { useInFront } from '../context/inFront';
 import { useSession } from '../context/session';
 import { announce } from '../utils/announce';
-import { useStore } from '../utils/useStore';
 import { useAction, useList } from './queries';
 import { useOnline } from './useOnline';
 
@@ -11,17 +11,19 @@ const MATCHES_AT_ONCE = 4;
 
 const hearNothing = () => () => {};
 
-export const useUnreadTotal = () => useStore(useSession().chat.unreadTotal);
+/** While a conversation covers the tabs, each of its messages would draw them again. */
+function useStoreInFront({ subscribe, get }) {
+  return useSyncExternalStore(useInFront() ? subscribe : hearNothing, get);
+}
+
+export const useUnreadTotal = () => useStoreInFront(useSession().chat.unreadTotal);
 
 /** The live list of conversations, in the shape of a `useList` query. */
 export function useConversations() {
   const { chat } = useSession();
-  const { items, status, error, hasMore, loadingMore } = useSyncExternalStore(
-    // While a conversation covers the list, each of its messages would draw the list again.
-    useIsFocused() ? chat.list.subscribe : hearNothing,
-    chat.list.get,
-  );
+  const { items, status, error, hasMore, loadingMore } = useStoreInFront(chat.list);
   const online = useOnline();
+  const refetch = () => chat.refreshList().then(chat.list.get);
   return {
     data: status === 'ready' ? { items } : undefined,
     error,
@@ -30,7 +32,7 @@ export function useConversations() {
     isFetchingNextPage: loadingMore,
     isFetchNextPageError: hasMore && Boolean(error),
     fetchNextPage: chat.loadMoreList,
-    refetch: () => chat.refreshList().then(chat.list.get),
+    refetch,
   };
 }
 

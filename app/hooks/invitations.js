@@ -1,6 +1,6 @@
 import { invitationState } from '@freelancer-client-work/rules';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useInFront } from '../context/inFront';
 import { useSession } from '../context/session';
 import { useNow } from '../utils/useNow';
 import { useAction, useList, useRecord } from './queries';
@@ -27,7 +27,7 @@ export const useInvitation = (id) =>
 /** Tells the client that the invitation is on screen. One read offline counts on reconnecting. */
 export function useMarkSeen({ id, seenAt }) {
   const { api } = useSession();
-  const shown = useIsFocused();
+  const shown = useInFront();
   const online = useOnline();
   useEffect(() => {
     // Nothing depends on it, and the next opening tries again.

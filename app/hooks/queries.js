@@ -1,6 +1,5 @@
 // What each resource's hooks are built from. A query's key starts with the name of its resource.
 import { MINUTE } from '@freelancer-client-work/rules';
-import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -9,6 +8,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
+import { useInFront } from '../context/inFront';
 import { refreshDeals } from '../services/liveUpdates';
 import { toast } from '../utils/toast';
 
@@ -28,7 +28,7 @@ export function useList(resource, fetchPage, params = {}, { name, passing, ...op
     getNextPageParam: (page) => page.nextCursor,
     select: withItems,
     // A screen that is covered neither refetches nor renders until it is back.
-    subscribed: useIsFocused(),
+    subscribed: useInFront(),
     ...(passing && { meta: { passing }, gcTime: 5 * MINUTE, placeholderData: keepPreviousData }),
     ...options,
   });
@@ -49,7 +49,7 @@ export function useRecord(resource, fetchRecord, id, { fromLists, ...options } =
   return useQuery({
     queryKey: recordKey(resource, id),
     queryFn: () => fetchRecord(id),
-    subscribed: useIsFocused(),
+    subscribed: useInFront(),
     ...(fromLists && {
       initialData: () => newestRow(queryClient, resource, id),
       initialDataUpdatedAt: 1,

@@ -3,7 +3,7 @@ import { IconButton } from '../components/common/IconButton';
 import { ROUTES } from '../constants/routes';
 import { useInbox } from '../hooks/notifications';
 import { useOnline } from '../hooks/useOnline';
-import { WhileInFront } from './WhileInFront';
+import { peerHeader } from '../screens/common/conversation/peerHeader';
 
 function Bell({ navigation }) {
   const count = useInbox()?.unreadCount;
@@ -22,7 +22,7 @@ function AppHeader({ navigation, options, back }) {
   return (
     <Header
       title={options.title}
-      middle={options.headerTitle?.()}
+      middle={options.headerTitle?.({ children: options.title })}
       end={options.headerRight ? options.headerRight() : <Bell navigation={navigation} />}
       onBack={back && (() => navigation.goBack())}
       offline={!useOnline()}
@@ -30,10 +30,9 @@ function AppHeader({ navigation, options, back }) {
   );
 }
 
-export const withHeader = {
-  header: (props) => (
-    <WhileInFront>
-      <AppHeader {...props} />
-    </WhileInFront>
-  ),
-};
+// A header shows before its screen does, so it cannot wait for the screen to set it.
+const OWN_HEADERS = { [ROUTES.conversation]: peerHeader };
+
+const header = (props) => <AppHeader {...props} />;
+
+export const withHeader = ({ route }) => ({ header, ...OWN_HEADERS[route.name]?.(route.params) });

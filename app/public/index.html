@@ -19,10 +19,12 @@
       #root {
         display: flex;
       }
-      /* A covered screen keeps its layout. Without one, its list measures empty rows and loses its place. */
-      [aria-hidden='true'][style*='display: none'] {
+      /* A covered screen or tab is not painted and takes no focus, but keeps its layout. Without one,
+         its list measures empty rows and loses its place. */
+      [aria-hidden='true'][style*='display: none'],
+      [style*='z-index: -1'] > [aria-hidden='true'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
       }
       textarea {
         field-sizing: content;

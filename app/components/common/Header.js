@@ -6,6 +6,14 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+export function HeaderTitle({ children }) {
+  return (
+    <Text role="heading" variant="header" centred numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      {children}
+    </Text>
+  );
+}
+
 /** `middle` replaces the centred title, and `end` is the button on the right. */
 export function Header({ title, middle, end, onBack, offline }) {
   const { top } = useSafeAreaInsets();
@@ -15,19 +23,7 @@ export function Header({ title, middle, end, onBack, offline }) {
         <View style={styles.side}>
           {onBack && <IconButton boxed icon="chevron-back" label="Back" onPress={onBack} />}
         </View>
-        <View style={layout.fill}>
-          {middle ?? (
-            <Text
-              role="heading"
-              variant="header"
-              centred
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-            >
-              {title}
-            </Text>
-          )}
-        </View>
+        <View style={layout.fill}>{middle ?? <HeaderTitle>{title}</HeaderTitle>}</View>
         <View style={styles.side}>{end}</View>
       </View>
       {offline && (

@@ -12,14 +12,15 @@ const NONE = [];
 // New rows arrive at the top, where they should be seen, not held out of view.
 const FOLLOW_TOP = { disabled: true };
 
+// Each batch of the first rows costs a layout, and a screen holds about this many.
+const FIRST_ROWS = { initialDrawBatchSize: 4 };
+
 const keyOf = (item) => item.id;
 const Gap = () => <View style={styles.gap} />;
 
-function MorePages({ query }) {
-  if (query.isFetchNextPageError) {
-    return <Button kind="plain" title="Load more" onPress={() => query.fetchNextPage()} />;
-  }
-  if (!query.isFetchingNextPage) return null;
+function MorePages({ failed, loading, onLoad }) {
+  if (failed) return <Button kind="plain" title="Load more" onPress={onLoad} />;
+  if (!loading) return null;
   return <ActivityIndicator aria-label="Loading more" color={colors.brand} style={styles.more} />;
 }
 
@@ -30,19 +31,29 @@ function MorePages({ query }) {
 export function QueryList({ query, renderItem, header, empty, roomBelow = 0, ...props }) {
   const [pulling, setPulling] = useState(false);
   const paddingBottom = space.lg + roomBelow + useSafeAreaInsets().bottom;
+  // The query is a new object at each render, while its parts let the list stand still.
+  const {
+    isPaused,
+    hasNextPage,
+    isFetchingNextPage,
+    isFetchNextPageError,
+    fetchNextPage,
+    refetch,
+  } = query;
   // Offline, the last search's rows would pass for the answer to this one.
-  const data = query.isPlaceholderData && query.isPaused ? undefined : query.data;
+  const data = query.isPlaceholderData && isPaused ? undefined : query.data;
+
+  const nothing = data ? empty && <EmptyState {...empty} /> : <NotLoaded query={query} />;
 
   async function pull() {
     setPulling(true);
-    const { error } = await query.refetch();
+    const { error } = await refetch();
     setPulling(false);
     if (error) toast.failure(error);
   }
 
   function loadMore() {
-    if (query.hasNextPage && !query.isFetchingNextPage)
-      query.fetchNextPage({ cancelRefetch: false });
+    if (hasNextPage && !isFetchingNextPage) fetchNextPage({ cancelRefetch: false });
   }
 
   return (
@@ -52,13 +63,16 @@ export function QueryList({ query, renderItem, header, empty, roomBelow = 0, ...
       keyExtractor={keyOf}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListEmptyComponent={data ? empty && <EmptyState {...empty} /> : <NotLoaded query={query} />}
-      ListFooterComponent={<MorePages query={query} />}
+      ListEmptyComponent={data?.items.length > 0 ? null : nothing}
+      ListFooterComponent={
+        <MorePages failed={isFetchNextPageError} loading={isFetchingNextPage} onLoad={loadMore} />
+      }
       contentContainerStyle={[styles.content, { paddingBottom }]}
       maintainVisibleContentPosition={FOLLOW_TOP}
+      overrideProps={FIRST_ROWS}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
-      refreshing={pulling && !query.isPaused}
+      refreshing={pulling && !isPaused}
       onRefresh={pull}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}

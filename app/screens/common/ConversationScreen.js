@@ -16,7 +16,6 @@ import { useStore } from '../../utils/useStore';
 import { Footer } from './conversation/Footer';
 import { History } from './conversation/History';
 import { MessageMenu } from './conversation/MessageMenu';
-import { usePeerHeader } from './conversation/usePeerHeader';
 
 /** Opens at the message numbered `seq` if the route has one, as a search result does. */
 export function ConversationScreen({ navigation, route: { params } }) {
@@ -33,7 +32,6 @@ export function ConversationScreen({ navigation, route: { params } }) {
   // Every row gets `actions`, so it must not follow the whole record, which each message changes.
   const peerName = conversation?.peer.displayName ?? '';
   const canSend = Boolean(conversation?.canSend);
-  usePeerHeader(thread, peerName);
 
   function showMenu(entry) {
     Keyboard.dismiss();

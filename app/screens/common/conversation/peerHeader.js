@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { PeerTitle } from '../../../components/chat/PeerTitle';
 import { ActionSheet } from '../../../components/common/ActionSheet';
+import { HeaderTitle } from '../../../components/common/Header';
 import { IconButton } from '../../../components/common/IconButton';
 import { useConfirm } from '../../../components/common/useConfirm';
 import { ROUTES } from '../../../constants/routes';
@@ -20,9 +21,13 @@ const blockQuestion = (name) => ({
   destructive: true,
 });
 
-function Title({ name, peerTyping }) {
-  const { role } = useSession();
-  return <PeerTitle name={name} detail={PEER_OF[role]} typing={useStore(peerTyping)} />;
+function Title({ id, untilKnown }) {
+  const { role, chat } = useSession();
+  const thread = chat.thread(id);
+  const name = useStore(thread.conversation)?.peer.displayName;
+  const typing = useStore(thread.peerTyping);
+  if (!name) return <HeaderTitle>{untilKnown}</HeaderTitle>;
+  return <PeerTitle name={name} detail={PEER_OF[role]} typing={typing} />;
 }
 
 function Menu({ thread, conversation: { id, peer, jobId, closedReason } }) {
@@ -84,21 +89,16 @@ function Menu({ thread, conversation: { id, peer, jobId, closedReason } }) {
   );
 }
 
-function LiveMenu({ thread }) {
+function LiveMenu({ id }) {
+  const thread = useSession().chat.thread(id);
   const conversation = useStore(thread.conversation);
   return conversation && <Menu thread={thread} conversation={conversation} />;
 }
 
-/** Puts the other person, and the conversation's menu, in the screen's header. */
-export function usePeerHeader(thread, name) {
-  const navigation = useNavigation();
-  useLayoutEffect(() => {
-    if (!name) return;
-    navigation.setOptions({
-      headerTitle: () => <Title name={name} peerTyping={thread.peerTyping} />,
-      headerRight: () => <LiveMenu thread={thread} />,
-      // A swipe on a message answers it, so on iOS only the edge goes back.
-      fullScreenGestureEnabled: false,
-    });
-  }, [navigation, thread, name]);
-}
+/** The screen's options: the other person, and the conversation's menu. */
+export const peerHeader = ({ id }) => ({
+  headerTitle: ({ children }) => <Title id={id} untilKnown={children} />,
+  headerRight: () => <LiveMenu id={id} />,
+  // A swipe on a message answers it, so on iOS only the edge goes back.
+  fullScreenGestureEnabled: false,
+});
