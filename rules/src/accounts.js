@@ -4,6 +4,7 @@ import { NOTIFICATION_TYPES } from './notifications.js';
 
 const ROLES = ['freelancer', 'client'];
 export const DELETED_USER = 'Deleted user';
+export const BLOCKED = 'One of you has blocked the other.';
 
 export const PROFILE_LIMITS = {
   displayName: { min: 1, max: 60 },

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { BLOCKED } from './accounts.js';
 import { amount, calendarDate, id, optional, text } from './fields.js';
 import { formatPrice } from './jobs.js';
 import { movesAllowedBy } from './moves.js';
@@ -50,7 +51,8 @@ export function namedTerms({ counterAmount, availableFrom }, job) {
  * Why a client cannot invite someone to a job, or null. `invitation` is that
  * person's latest on it.
  */
-export function barToInviting({ job, invitation, applied, hired }, now) {
+export function barToInviting({ job, invitation, applied, hired, blocked }, now) {
+  if (blocked) return BLOCKED;
   if (job.status !== 'open') return `This job has been ${job.status}.`;
   if (hired) return 'You have already hired this freelancer for this job.';
   if (applied) return 'This freelancer has already applied to this job.';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { BLOCKED } from './accounts.js';
 import { amount, id, optional, text } from './fields.js';
 import { movesAllowedBy } from './moves.js';
 
@@ -23,7 +24,8 @@ export const proposalStatusFor = (role, status) =>
  * Why a freelancer cannot send a proposal, or null. `proposal` is their latest on the job, and
  * `invited` is whether they hold a live invitation to it.
  */
-export function barToProposing({ job, proposal, invited, hired }) {
+export function barToProposing({ job, proposal, invited, hired, blocked }) {
+  if (blocked) return BLOCKED;
   if (hired) return 'You are already hired for this job.';
   if (ACTIVE_PROPOSAL.includes(proposal?.status))
     return 'You have already sent a proposal for this job.';

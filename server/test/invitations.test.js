@@ -144,9 +144,13 @@ test('a block closes an invitation, and allows no new one until it is undone', a
   await ama.put(`/blocks/${client.id}`);
   const { status, canInviteAgain } = await readInvitation(client, invitation);
   assert.deepEqual([status, canInviteAgain], ['closed', false]);
-  await refused(tryInviting(invitation.job, { freelancerId: ama.id }), 403);
+  const { message } = await refused(tryInviting(invitation.job, { freelancerId: ama.id }), 403);
+  const bar = async () =>
+    (await client.get(`/me/jobs?freelancerId=${ama.id}`)).items[0].barToInviting;
+  assert.equal(await bar(), message);
 
   await ama.delete(`/blocks/${client.id}`);
+  assert.equal(await bar(), null);
   assert.equal((await readInvitation(client, invitation)).canInviteAgain, true);
   await invite(client, invitation.job, ama);
 });

@@ -145,3 +145,18 @@ test("its file is the freelancer's own, is used once, and opens for that client 
   await refused(tryProposing(second, { attachmentId }), 409);
   assert.deepEqual((await client.get(`/proposals?jobId=${second.id}`)).items, []);
 });
+
+for (const blocker of ['client', 'freelancer']) {
+  test(`a job says that it takes no proposal while the ${blocker} blocks the other`, async () => {
+    const pair = { client: await market.client(), freelancer: await market.freelancer() };
+    const job = await postJob(pair.client);
+    const path = `/blocks/${pair[blocker === 'client' ? 'freelancer' : 'client'].id}`;
+    const barFor = async (person) => (await person.get(`/jobs/${job.id}`)).barToProposing;
+
+    await pair[blocker].put(path);
+    const { message } = await refused(tryProposing(job, {}, pair.freelancer), 403);
+    assert.deepEqual([await barFor(pair.freelancer), await barFor(freelancer)], [message, null]);
+    await pair[blocker].delete(path);
+    assert.equal(await barFor(pair.freelancer), null);
+  });
+}

@@ -1,3 +1,4 @@
+import { BLOCKED } from '@freelancer-client-work/rules';
 import { notFound, Refusal, unauthorized } from './errors.js';
 
 /** Selects the people whom `userId` has blocked or is blocked by. */
@@ -26,13 +27,17 @@ export async function lockPair(tx, user, otherId) {
   return other;
 }
 
-export async function refuseIfBlocked({ db }, userId, otherId) {
+export async function eitherBlocks({ db }, userId, otherId) {
   const block = await db
     .selectFrom(blockedWith(db, userId).as('blocked'))
     .select('id')
     .where('id', '=', otherId)
     .executeTakeFirst();
-  if (block) throw new Refusal('blocked', 'One of you has blocked the other.');
+  return Boolean(block);
+}
+
+export async function refuseIfBlocked(ctx, userId, otherId) {
+  if (await eitherBlocks(ctx, userId, otherId)) throw new Refusal('blocked', BLOCKED);
 }
 
 /** Locks the caller's own row and gives it, unless the account has just been deleted. */

@@ -1,5 +1,6 @@
 import { barToInviting, barToProposing } from '@freelancer-client-work/rules';
 import { notFound } from '../errors.js';
+import { eitherBlocks } from '../people.js';
 import { dealOf, standingOf, standingsOf } from '../standing.js';
 import { page, wireAmount } from '../wire.js';
 import { presentJob, selectJobs } from './records.js';
@@ -36,9 +37,10 @@ export async function listOwnJobs(ctx, user, { status, freelancerId, cursor, lim
     ctx,
     list.items.map(({ id }) => ({ jobId: id, freelancerId })),
   );
+  const blocked = await eitherBlocks(ctx, user.id, freelancerId);
   const items = list.items.map((job, i) => ({
     ...job,
-    barToInviting: barToInviting({ ...standings[i], job }, ctx.clock.now()),
+    barToInviting: barToInviting({ ...standings[i], job, blocked }, ctx.clock.now()),
   }));
   return { ...list, items };
 }
@@ -55,6 +57,7 @@ export async function isBudgetTypeLocked({ db }, jobId) {
 
 async function freelancersView(ctx, user, job) {
   const standing = await standingOf(ctx, job.id, user.id);
+  const blocked = await eitherBlocks(ctx, user.id, job.clientId);
   const invitation =
     standing.invited &&
     (await ctx.db
@@ -65,7 +68,7 @@ async function freelancersView(ctx, user, job) {
   return {
     deal: dealOf(standing, user.role, ctx.clock.now()),
     invitation: invitation ? { ...invitation, amount: wireAmount(invitation.amount) } : null,
-    barToProposing: barToProposing({ ...standing, job }),
+    barToProposing: barToProposing({ ...standing, job, blocked }),
   };
 }
 
