@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { after, beforeEach, test } from 'node:test';
 import { eventually, refused } from './support/checks.js';
 import { advance, startContract, told, tryFunding } from './support/deals.js';
@@ -107,4 +108,40 @@ test('a failed refund is retried, even after the client deletes their account', 
   recover();
   await market.sweep();
   assert.deepEqual(moved(), ['charge 100.00', 'refund 100.00']);
+});
+
+/** Has the next call hang until the one after it has been made. */
+function hangUntilNext(t) {
+  const { timeout } = processor;
+  processor.timeout = 60_000;
+  const next = new AbortController();
+  const made = once(next.signal, 'abort');
+  t.after(() => {
+    next.abort();
+    processor.timeout = timeout;
+  });
+  processor.faults.push(
+    (act) => made.then(act),
+    (act) => act().finally(() => next.abort()),
+  );
+  return () => eventually(() => assert.ok(next.signal.aborted, 'The second call is held up'));
+}
+
+test('a payment that hangs in a sweep does not hold up the next', async (t) => {
+  const { client, first, second } = await startContract(market);
+  const recover = outage('failsBefore');
+  for (const milestone of [first, second]) await refused(tryFunding(client, milestone), 503);
+  recover();
+  const overtaken = hangUntilNext(t);
+  await Promise.all([market.sweep(), overtaken()]);
+  assert.deepEqual(moved().sort(), ['charge 100.00', 'charge 200.00']);
+});
+
+test('ending a contract waits for its refunds together, not one after another', async (t) => {
+  const deal = await startContract(market);
+  for (const milestone of [deal.first, deal.second]) await advance(deal, milestone, 'funded');
+  processor.takeMoved();
+  const overtaken = hangUntilNext(t);
+  await Promise.all([deal.client.post(`/contracts/${deal.contract.id}/end`), overtaken()]);
+  assert.deepEqual(moved(), ['refund 200.00', 'refund 100.00']);
 });

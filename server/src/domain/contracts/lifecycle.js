@@ -29,15 +29,7 @@ const countAsCompleted = (tx, freelancerId) =>
     .where('id', '=', freelancerId)
     .execute();
 
-async function refundMilestone(tx, contract, milestone) {
-  await passOn(tx, 'refund', contract, milestone);
-  await changeMilestone(tx, milestone.id, {
-    status: 'pending',
-    paymentRef: null,
-    returnedAt: null,
-    note: null,
-  });
-}
+const UNFUNDED = { status: 'pending', paymentRef: null, returnedAt: null, note: null };
 
 export const endContract = (ctx, user, id) =>
   transact(ctx, async (tx) => {
@@ -59,7 +51,8 @@ export const endContract = (ctx, user, id) =>
     const held = milestones.filter(isHeld);
     const refund = held.reduce((sum, { amount }) => sum + amount, 0);
     await contractNotices.endedBy[user.role](tx, [ended], refund);
+    for (const milestone of held) await changeMilestone(tx, milestone.id, UNFUNDED);
     // Last, so that a slow processor does not hold up the news.
-    for (const milestone of held) await refundMilestone(tx, contract, milestone);
+    await passOn(tx, 'refund', contract, held);
     return presentOne(tx, CONTRACTS, user, ended);
   });

@@ -136,7 +136,7 @@ export async function reviewMilestone(ctx, user, id, move, { note = null }) {
   await withMilestone(ctx, user, id, move, async (tx, _milestone, contract) => {
     const row = await changeMilestone(tx, id, { ...REVIEW_CHANGES[move](tx.now), note });
     await milestoneNotices[move](tx, [contract], row);
-    if (move === 'approve') await passOn(tx, 'payout', contract, row);
+    if (move === 'approve') await passOn(tx, 'payout', contract, [row]);
   });
   return readMilestone(ctx, user, id);
 }

@@ -2,11 +2,14 @@
 // is stored. Whatever is cut short in between stays pending, and is put again under the same key.
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { toAmount } from '@freelancer-client-work/rules';
+import { MOST_MILESTONES, toAmount } from '@freelancer-client-work/rules';
 import { transact } from '../../db/transaction.js';
 import { announce } from '../dealings.js';
 import { milestoneNotices } from '../notifications/notices.js';
 import { changeMilestone, CONTRACTS, lockContract } from './records.js';
+
+// All of a contract's refunds go together, so ending it waits for one timeout at most.
+const AT_ONCE = MOST_MILESTONES;
 
 export const findPayment = ({ db }, id) =>
   db.selectFrom('payments').selectAll().where('id', '=', id).executeTakeFirst();
@@ -28,10 +31,12 @@ export const recordPayment = (tx, kind, contract, { id: milestoneId, amount }, s
     .returningAll()
     .executeTakeFirst();
 
-/** Records a payout or refund of a milestone's charge, and tries it once that is committed. */
-export async function passOn(tx, kind, contract, milestone) {
-  const payment = await recordPayment(tx, kind, contract, milestone, milestone.paymentRef);
-  tx.afterCommit((ctx) => settle(ctx, payment));
+/** Records a payout or refund of each milestone's charge, and tries them once that is committed. */
+export async function passOn(tx, kind, contract, milestones) {
+  const payments = [];
+  for (const milestone of milestones)
+    payments.push(await recordPayment(tx, kind, contract, milestone, milestone.paymentRef));
+  tx.afterCommit((ctx) => settleAll(ctx, payments));
 }
 
 async function takeEffect(tx, contract, { kind, milestoneId: id, amount, ref }) {
@@ -39,7 +44,7 @@ async function takeEffect(tx, contract, { kind, milestoneId: id, amount, ref }) 
   if (kind !== 'charge') return;
   // The contract can end while its charge is in doubt.
   if (contract.status !== 'active')
-    return passOn(tx, 'refund', contract, { id, amount, paymentRef: ref });
+    return passOn(tx, 'refund', contract, [{ id, amount, paymentRef: ref }]);
   await milestoneNotices.fund(
     tx,
     [contract],
@@ -88,11 +93,22 @@ export async function settle(ctx, payment) {
   });
 }
 
+/** A payment that hangs, or whose outcome cannot be stored, holds up no other. */
+function settleAll(ctx, payments) {
+  const waiting = payments.values();
+  async function takeTurns() {
+    for (const payment of waiting) {
+      await settle(ctx, payment).catch(({ stack, message }) => ctx.log.error({ stack }, message));
+    }
+  }
+  return Promise.all(Array.from({ length: AT_ONCE }, takeTurns));
+}
+
 export async function sweepPayments(ctx) {
   const pending = await ctx.db
     .selectFrom('payments')
     .selectAll()
     .where('status', '=', 'pending')
     .execute();
-  for (const payment of pending) await settle(ctx, payment);
+  await settleAll(ctx, pending);
 }
