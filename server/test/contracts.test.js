@@ -94,6 +94,21 @@ test('the total follows the milestones, while the offer keeps its terms', async 
   assert.match((await told(freelancer, 'contract'))[0], /removed the milestone “Final files”/);
 });
 
+test("a removed milestone's notifications open its contract", async () => {
+  const { client, freelancer, contract } = await startContract(market);
+  const [removed, kept] = [(await add(client, contract)).body, (await add(client, contract)).body];
+  await client.delete(`/milestones/${removed.id}`);
+  const { items } = await freelancer.get('/notifications?limit=3');
+  assert.deepEqual(
+    items.map(({ type, refId }) => [type, refId]),
+    [
+      ['contract', contract.id],
+      ['milestone', kept.id],
+      ['contract', contract.id],
+    ],
+  );
+});
+
 test('a contract holds at most 50 milestones, however they race', async () => {
   const { client, contract } = await startContract(market);
   const answers = await Promise.all(Array.from({ length: 52 }, () => add(client, contract)));

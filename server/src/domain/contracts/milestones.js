@@ -9,6 +9,7 @@ import {
 import { transact } from '../../db/transaction.js';
 import { announce } from '../dealings.js';
 import { conflict, Refusal } from '../errors.js';
+import { pointAtContract } from '../notifications/inbox.js';
 import { contractNotices, milestoneNotices } from '../notifications/notices.js';
 import { findPayment, passOn, recordPayment, settle } from './payments.js';
 import {
@@ -102,6 +103,7 @@ export const editMilestone = (ctx, user, id, form) =>
 export const deleteMilestone = (ctx, user, id) =>
   withMilestone(ctx, user, id, 'edit', async (tx, milestone, contract) => {
     await tx.db.deleteFrom('milestones').where('id', '=', id).execute();
+    await pointAtContract(tx, id, contract);
     await contractNotices.milestoneRemoved(tx, [contract], milestone);
   });
 

@@ -36,3 +36,13 @@ export async function markNotificationsRead(ctx, user, { ids, refId }) {
     if (numUpdatedRows > 0) announceChange(tx, [user.id], 'notification', user.id);
   });
 }
+
+/** For a milestone that is being removed: what was said of it now opens its contract. */
+export const pointAtContract = ({ db }, milestoneId, contract) =>
+  db
+    .updateTable('notifications')
+    .set({ type: 'contract', refId: contract.id })
+    .where('userId', 'in', [contract.clientId, contract.freelancerId])
+    .where('refId', '=', milestoneId)
+    .where('type', '=', 'milestone')
+    .execute();
