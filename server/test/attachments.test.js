@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readdir, rm } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
@@ -42,21 +43,54 @@ test('exactly 25 MB is taken, and a refused file leaves nothing behind', async (
   assert.equal(await filesOnDisk(), before + 1);
 });
 
-test('an upload is written as it arrives, and one that is abandoned is removed', async () => {
+test("uploads that finish together cannot pass the account's limit", async (t) => {
   const ama = await market.freelancer();
+  await upload(ama, 'large.pdf', pdf(MAX_FILE_BYTES));
+  const before = await filesOnDisk();
+  const names = ['a.pdf', 'b.pdf', 'c.pdf', 'd.pdf'];
+  const waiting = [];
+  t.mock.method(
+    market.ctx.fileStore,
+    'secure',
+    () =>
+      new Promise((resolve) => {
+        if (waiting.push(resolve) === names.length) for (const go of waiting) go();
+      }),
+  );
+  const answers = await Promise.all(names.map((name) => attempt(ama, name, pdf(3 * 2 ** 20))));
+  assert.deepEqual(answers.map(({ status }) => status).sort(), [201, 409, 409, 409]);
+  assert.equal(await filesOnDisk(), before + 1);
+});
+
+/** An upload that has reached the disk and is not finished. */
+async function halfSent(person) {
   const before = await filesOnDisk();
   const sending = request(`${market.url}/attachments`, {
     method: 'POST',
     headers: {
-      authorization: `Bearer ${ama.token}`,
+      authorization: `Bearer ${person.token}`,
       'content-type': 'multipart/form-data; boundary=edge',
     },
   }).on('error', () => {});
   sending.write('--edge\r\ncontent-disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n');
   sending.write(pdf(100_000));
   await eventually(async () => assert.equal(await filesOnDisk(), before + 1));
+  return { before, sending };
+}
+
+test('an upload is written as it arrives, and one that is abandoned is removed', async () => {
+  const { before, sending } = await halfSent(await market.freelancer());
   sending.destroy();
   await eventually(async () => assert.equal(await filesOnDisk(), before));
+});
+
+test('an upload that outlasts its account is removed', async () => {
+  const ama = await market.freelancer();
+  const { before, sending } = await halfSent(ama);
+  await ama.delete('/me', { password: PASSWORD });
+  const [response] = await once(sending.end('\r\n--edge--\r\n'), 'response');
+  assert.equal(response.resume().statusCode, 401);
+  assert.equal(await filesOnDisk(), before);
 });
 
 test('a request that is not one file gets a message', async () => {

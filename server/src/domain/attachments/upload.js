@@ -58,8 +58,30 @@ async function checkRoom({ db, config }, ownerId, sizeBytes) {
   }
 }
 
+const idInUse = () => conflict('That id is already in use.');
+
 function repeated(row, user) {
-  if (row.ownerId !== user.id) throw conflict('That id is already in use.');
+  if (row.ownerId !== user.id) throw idInUse();
+  return presentAttachment(row);
+}
+
+/** The owner's lock makes uploads that finish together count against the limit one by one. */
+async function record(tx, user, file) {
+  await lockSelf(tx, user);
+  const meanwhile = await findAttachment(tx, file.id);
+  if (meanwhile) {
+    tx.afterCommit((ctx) => removeFromDisk(ctx, file.storagePath));
+    return repeated(meanwhile, user);
+  }
+  await checkRoom(tx, user.id, file.sizeBytes);
+  const row = await tx.db
+    .insertInto('attachments')
+    .values({ ...file, ownerId: user.id, createdAt: tx.now })
+    .onConflict((clash) => clash.column('id').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!row) throw idInUse();
+  await tx.db.deleteFrom('looseFiles').where('storagePath', '=', file.storagePath).execute();
   return presentAttachment(row);
 }
 
@@ -79,26 +101,16 @@ export async function uploadAttachment(ctx, user, { id = randomUUID(), ...upload
     const sizeBytes = await receive(ctx, storagePath, upload);
     file = { sizeBytes, ...(await examine(ctx, storagePath, upload.fileName)) };
     await ctx.fileStore.secure(storagePath);
-    await checkRoom(ctx, user.id, file.sizeBytes);
   } catch (error) {
     await removeFromDisk(ctx, storagePath);
     throw error;
   }
 
-  // If this fails, the commit may still have landed. So the file is left for the sweep to judge.
-  return transact(ctx, async (tx) => {
-    await lockSelf(tx, user);
-    const row = await tx.db
-      .insertInto('attachments')
-      .values({ ...file, id, ownerId: user.id, storagePath, createdAt: tx.now })
-      .onConflict((clash) => clash.column('id').doNothing())
-      .returningAll()
-      .executeTakeFirst();
-    if (!row) {
-      tx.afterCommit(() => removeFromDisk(ctx, storagePath));
-      return repeated(await findAttachment(tx, id), user);
-    }
-    await tx.db.deleteFrom('looseFiles').where('storagePath', '=', storagePath).execute();
-    return presentAttachment(row);
-  });
+  return transact(ctx, (tx) => record(tx, user, { ...file, id, storagePath })).catch(
+    async (error) => {
+      // After any other failure the commit may still have landed, so the sweep judges the file.
+      if (error instanceof Refusal) await removeFromDisk(ctx, storagePath);
+      throw error;
+    },
+  );
 }
