@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
-import { readdir } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
 import { after, test } from 'node:test';
+import { findAttachment } from '../src/domain/attachments/records.js';
 import { startChat } from './support/chat.js';
 import { eventually, refused } from './support/checks.js';
 import { startMarketplace } from './support/marketplace.js';
@@ -33,12 +34,11 @@ async function tablesHolding(text) {
   return holding;
 }
 
-async function assertGoneFromDisk({ id }) {
-  const files = await readdir(market.env.DATA_DIR, { recursive: true });
-  assert.deepEqual(
-    files.filter((name) => name.includes(id)),
-    [],
-  );
+/** Gives a function that says, for each of these attachments, whether it is still on disk. */
+async function watchOnDisk(files) {
+  const rows = await Promise.all(files.map(({ id }) => findAttachment(market.ctx, id)));
+  const paths = rows.map(({ storagePath }) => market.ctx.fileStore.locate(storagePath).file);
+  return () => paths.map((path) => existsSync(path));
 }
 
 test('deletion needs the password, ends every session, and frees the email', async () => {
@@ -95,6 +95,7 @@ test('nothing that names a deleted freelancer stays, and the client keeps their 
   const chat = await startChat(market, { client, freelancer });
   await chat.freelancer.say({ body: 'Here they are', attachmentId: sent.id });
   assert.notDeepEqual(await tablesHolding('quilliam'), []);
+  const onDisk = await watchOnDisk([sample, sent, unused]);
 
   assert.equal((await remove(freelancer)).status, 204);
   assert.deepEqual(await tablesHolding('quilliam'), []);
@@ -106,7 +107,7 @@ test('nothing that names a deleted freelancer stays, and the client keeps their 
   assert.equal((await client.get(`/invitations/${invitation.id}`)).status, 'closed');
   assert.equal((await client.get(`/offers/${offer.id}`)).status, 'declined');
   await refused(fetchFile(client, sample), 404);
-  for (const file of [sample, unused]) await assertGoneFromDisk(file);
+  assert.deepEqual(onDisk(), [false, true, false]);
 
   const { peer, canSend, lastMessage } = await chat.client.conversation();
   assert.deepEqual(
@@ -137,6 +138,25 @@ test("a deleted client's jobs go, but for the titles that others have a record o
   const { status, job } = await freelancer.get(`/invitations/${invitation.id}`);
   assert.deepEqual([status, job.title, job.deleted], ['closed', 'Logo redesign', true]);
   assert.equal((await chat.freelancer.conversation()).job.title, 'Logo redesign');
+});
+
+test('a conversation is erased once both people have gone, and no other is', async () => {
+  const { client, freelancer } = await startChat(market);
+  const other = await startChat(market, { freelancer });
+  const files = await Promise.all([client, freelancer, freelancer].map(note));
+  const first = await client.say({ body: 'Zebulon called', attachmentId: files[0].id });
+  await freelancer.say({ body: 'Thank Zebulon', attachmentId: files[1].id, replyToId: first.id });
+  await other.freelancer.say({ body: 'For you to keep', attachmentId: files[2].id });
+  const onDisk = await watchOnDisk(files);
+
+  await remove(client);
+  assert.deepEqual(onDisk(), [true, true, true]);
+  assert.equal((await freelancer.get('/messages?q=zebulon')).items.length, 2);
+
+  await remove(freelancer);
+  assert.deepEqual(onDisk(), [false, false, true]);
+  assert.deepEqual(await tablesHolding('zebulon'), []);
+  assert.equal((await other.client.get('/messages?q=keep')).items[0].body, 'For you to keep');
 });
 
 for (const leaver of ['client', 'freelancer']) {

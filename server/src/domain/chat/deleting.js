@@ -5,15 +5,11 @@ import { destroyAttachments } from '../attachments/records.js';
 import { publish } from '../changes.js';
 import { conflict, notFound } from '../errors.js';
 import { settleMessageNotice } from '../notifications/messages.js';
-import { findMessage, messagePresenter, messageSearch } from './messages.js';
+import { DELETED, findMessage, messagePresenter, messageSearch } from './messages.js';
 import { membersOf, sidesOf } from './sides.js';
 
 async function empty(tx, message) {
-  await tx.db
-    .updateTable('messages')
-    .set({ deleted: 1, body: null, attachmentId: null, replyToId: null })
-    .where('n', '=', message.n)
-    .execute();
+  await tx.db.updateTable('messages').set(DELETED).where('n', '=', message.n).execute();
   await messageSearch.remove(tx, [message.n]);
   if (message.attachmentId) await destroyAttachments(tx, [message.attachmentId]);
 }

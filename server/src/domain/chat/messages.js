@@ -8,6 +8,9 @@ import { findConversation } from './sides.js';
 /** Each message's text and file name, tagged with the ids of its conversation's two people. */
 export const messageSearch = textIndex('messageSearch');
 
+/** What is left of a message that is deleted. */
+export const DELETED = { deleted: 1, body: null, attachmentId: null, replyToId: null };
+
 export async function messagesById({ db }, ids) {
   if (ids.length === 0) return new Map();
   const rows = await db.selectFrom('messages').selectAll().where('id', 'in', ids).execute();
