@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
-import { readdirSync, statSync } from 'node:fs';
+import { readdirSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import { sqliteFile } from '../src/db/sqlite.js';
 import { eventually, refused } from './support/checks.js';
 import { scratchMarketplace } from './support/database.js';
 import { startMarketplace } from './support/marketplace.js';
@@ -129,6 +130,22 @@ test('a restored backup has every row, file, search result and session', async (
   assertPlainFailure(await command(copy.env, 'restore', folder), /already a marketplace/);
   assertPlainFailure(await command(market.env, 'backup', folder), /not empty/);
 });
+
+test(
+  "a restore refuses a folder that holds a crashed database's log",
+  { skip: Boolean(market.env.DATABASE_URL) && 'Only SQLite keeps one there' },
+  async (t) => {
+    const { env, running } = await scratch(t);
+    const folder = join((await scratch(t)).env.DATA_DIR, 'backup');
+    await command(market.env, 'backup', folder);
+    const server = await startProcess(env);
+    running.push(() => server.stop('SIGKILL'));
+    await server.client();
+    await server.stop('SIGKILL');
+    rmSync(sqliteFile(env.DATA_DIR));
+    assertPlainFailure(await command(env, 'restore', folder), /already a marketplace/);
+  },
+);
 
 test('a backup taken while files are being sent has the file of each of its messages', async (t) => {
   const { client, conversation } = await buildWorld(market);

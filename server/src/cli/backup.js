@@ -86,7 +86,10 @@ export async function backup(config, folder) {
 }
 
 async function holdsMarketplace(config) {
-  if (!config.databaseUrl) return existsSync(sqliteFile(config.dataDir));
+  if (!config.databaseUrl) {
+    // SQLite would replay a log that a crash left behind onto the restored file, and corrupt it.
+    return ['', '-wal'].some((ending) => existsSync(sqliteFile(config.dataDir) + ending));
+  }
   const { db } = openPostgres(config, console);
   const tables = await db.introspection.getTables().finally(() => db.destroy());
   return tables.length > 0;
