@@ -1,7 +1,9 @@
+import assert from 'node:assert/strict';
 import { loadConfig } from '../../src/config.js';
 import { startServer } from '../../src/server.js';
 import { scratchMarketplace } from './database.js';
 import { caller, signUp } from './person.js';
+import { command } from './process.js';
 
 /** The real time, which a test can move on. */
 function movableClock() {
@@ -11,7 +13,7 @@ function movableClock() {
 
 /** A real server on loopback with an empty database. `env` adds settings; the rest are adapters. */
 export async function startMarketplace({ env, ...overrides } = {}) {
-  const scratch = await scratchMarketplace();
+  let scratch = await scratchMarketplace();
   const clock = movableClock();
   const start = (PORT) =>
     startServer(loadConfig({ ...scratch.env, ...env, PORT }), { clock, ...overrides });
@@ -23,7 +25,9 @@ export async function startMarketplace({ env, ...overrides } = {}) {
   return {
     url,
     clock,
-    env: scratch.env,
+    get env() {
+      return scratch.env;
+    },
     nobody: caller(url),
     client: (profile) => signUp(url, 'client', profile),
     freelancer: (profile) => signUp(url, 'freelancer', profile),
@@ -33,6 +37,16 @@ export async function startMarketplace({ env, ...overrides } = {}) {
     sweep: () => server.sweep(),
     async restart() {
       await server.close();
+      server = await start(String(port));
+    },
+    /** Loses everything, and starts again at the same address from the backup in `folder`. */
+    async restore(folder) {
+      await server.close();
+      const { JWT_SECRET } = scratch.env;
+      await scratch.remove();
+      scratch = await scratchMarketplace();
+      Object.assign(scratch.env, { JWT_SECRET });
+      assert.equal((await command(scratch.env, 'restore', folder)).stderr, '');
       server = await start(String(port));
     },
     async close() {
