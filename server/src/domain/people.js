@@ -11,12 +11,12 @@ export const blockedWith = (db, userId) =>
 
 /**
  * Locks the caller and another person, so that neither can block or be deleted meanwhile.
- * Gives the other, who must exist and have the other role.
+ * The other must exist and have the other role.
  */
 export async function lockPair(tx, user, otherId) {
   const people = await tx.db
     .selectFrom('users')
-    .select(['id', 'role', 'displayName', 'deletedAt'])
+    .select(['id', 'role', 'deletedAt'])
     .where('id', 'in', [user.id, otherId])
     .orderBy('id')
     .forNoKeyUpdate()
@@ -24,7 +24,6 @@ export async function lockPair(tx, user, otherId) {
   if (people.find(({ id }) => id === user.id).deletedAt) throw unauthorized();
   const other = people.find(({ role }) => role !== user.role);
   if (!other || other.deletedAt) throw notFound('person');
-  return other;
 }
 
 export async function eitherBlocks({ db }, userId, otherId) {

@@ -22,7 +22,7 @@ async function answer(ctx, socket, event, payload) {
   const { user } = socket.data;
   try {
     if (user.expiresAt <= ctx.clock.now()) throw unauthorized();
-    if (event.limit) await ctx.limits.spend(event.limit, user.id);
+    await ctx.limits.spend(event.limit, user.id);
     const input = { user, payload: parse(event.payload, payload), socketId: socket.id };
     return { ok: true, ...(await event.run(ctx, input)) };
   } catch (error) {
