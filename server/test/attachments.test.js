@@ -7,6 +7,8 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { DAY, HOUR, MAX_FILE_BYTES } from '@freelancer-client-work/rules';
 import contentDisposition from 'content-disposition';
+import { messagePresenter, messagesById } from '../src/domain/chat/messages.js';
+import { findConversation } from '../src/domain/chat/sides.js';
 import { startChat } from './support/chat.js';
 import { eventually, refused } from './support/checks.js';
 import { pdf, png } from './support/files.js';
@@ -184,6 +186,20 @@ test('deleting a message destroys its file and thumbnail', async () => {
   await freelancer.delete(`/messages/${message.id}`);
   await refused(fetchFile(client, file), 404);
   assert.equal(await filesOnDisk(), before);
+});
+
+test('a message whose file is deleted while its page is being read shows as deleted', async () => {
+  const { id, client, freelancer } = await startChat(market);
+  const file = await upload(freelancer, 'brief.pdf', pdf());
+  const message = await freelancer.say({ attachmentId: file.id });
+  const reply = await client.say({ body: 'Thanks', replyToId: message.id });
+
+  const conversation = await findConversation(market.ctx, client, id);
+  const rows = await messagesById(market.ctx, [message.id, reply.id]);
+  await freelancer.delete(`/messages/${message.id}`);
+  const present = await messagePresenter(market.ctx, [...rows.values()], rows);
+  const [first, second] = [message, reply].map((sent) => present(rows.get(sent.id), conversation));
+  assert.deepEqual([first.deleted, first.attachment, second.replyTo.deleted], [true, null, true]);
 });
 
 test('a deleted account leaves only the files that it sent in conversations', async () => {

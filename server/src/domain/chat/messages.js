@@ -47,7 +47,11 @@ export async function messagePresenter(ctx, rows, known = new Map()) {
   const unknown = quotedIds.filter((id) => !known.has(id));
   const quoted = await messagesById(ctx, unknown);
   for (const id of quotedIds) if (known.has(id)) quoted.set(id, known.get(id));
-  const files = await attachmentsById(ctx, valuesOf([...rows, ...quoted.values()], 'attachmentId'));
+  const all = [...rows, ...quoted.values()];
+  const files = await attachmentsById(ctx, valuesOf(all, 'attachmentId'));
+  // A file that is not there went with its message, which was deleted after its row was read.
+  for (const row of all)
+    if (row.attachmentId && !files.has(row.attachmentId)) Object.assign(row, DELETED);
   const quote = (row) =>
     quoteOf({ ...row, deleted: row.deleted === 1, attachment: files.get(row.attachmentId) });
 
