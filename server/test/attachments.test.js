@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readdir, rm } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { DAY, HOUR, MAX_FILE_BYTES } from '@freelancer-client-work/rules';
 import contentDisposition from 'content-disposition';
+import { messagePresenter, messagesById } from '../src/domain/chat/messages.js';
+import { findConversation } from '../src/domain/chat/sides.js';
 import { startChat } from './support/chat.js';
 import { eventually, refused } from './support/checks.js';
 import { pdf, png } from './support/files.js';
@@ -42,21 +45,54 @@ test('exactly 25 MB is taken, and a refused file leaves nothing behind', async (
   assert.equal(await filesOnDisk(), before + 1);
 });
 
-test('an upload is written as it arrives, and one that is abandoned is removed', async () => {
+test("uploads that finish together cannot pass the account's limit", async (t) => {
   const ama = await market.freelancer();
+  await upload(ama, 'large.pdf', pdf(MAX_FILE_BYTES));
+  const before = await filesOnDisk();
+  const names = ['a.pdf', 'b.pdf', 'c.pdf', 'd.pdf'];
+  const waiting = [];
+  t.mock.method(
+    market.ctx.fileStore,
+    'secure',
+    () =>
+      new Promise((resolve) => {
+        if (waiting.push(resolve) === names.length) for (const go of waiting) go();
+      }),
+  );
+  const answers = await Promise.all(names.map((name) => attempt(ama, name, pdf(3 * 2 ** 20))));
+  assert.deepEqual(answers.map(({ status }) => status).sort(), [201, 409, 409, 409]);
+  assert.equal(await filesOnDisk(), before + 1);
+});
+
+/** An upload that has reached the disk and is not finished. */
+async function halfSent(person) {
   const before = await filesOnDisk();
   const sending = request(`${market.url}/attachments`, {
     method: 'POST',
     headers: {
-      authorization: `Bearer ${ama.token}`,
+      authorization: `Bearer ${person.token}`,
       'content-type': 'multipart/form-data; boundary=edge',
     },
   }).on('error', () => {});
   sending.write('--edge\r\ncontent-disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n');
   sending.write(pdf(100_000));
   await eventually(async () => assert.equal(await filesOnDisk(), before + 1));
+  return { before, sending };
+}
+
+test('an upload is written as it arrives, and one that is abandoned is removed', async () => {
+  const { before, sending } = await halfSent(await market.freelancer());
   sending.destroy();
   await eventually(async () => assert.equal(await filesOnDisk(), before));
+});
+
+test('an upload that outlasts its account is removed', async () => {
+  const ama = await market.freelancer();
+  const { before, sending } = await halfSent(ama);
+  await ama.delete('/me', { password: PASSWORD });
+  const [response] = await once(sending.end('\r\n--edge--\r\n'), 'response');
+  assert.equal(response.resume().statusCode, 401);
+  assert.equal(await filesOnDisk(), before);
 });
 
 test('a request that is not one file gets a message', async () => {
@@ -150,6 +186,20 @@ test('deleting a message destroys its file and thumbnail', async () => {
   await freelancer.delete(`/messages/${message.id}`);
   await refused(fetchFile(client, file), 404);
   assert.equal(await filesOnDisk(), before);
+});
+
+test('a message whose file is deleted while its page is being read shows as deleted', async () => {
+  const { id, client, freelancer } = await startChat(market);
+  const file = await upload(freelancer, 'brief.pdf', pdf());
+  const message = await freelancer.say({ attachmentId: file.id });
+  const reply = await client.say({ body: 'Thanks', replyToId: message.id });
+
+  const conversation = await findConversation(market.ctx, client, id);
+  const rows = await messagesById(market.ctx, [message.id, reply.id]);
+  await freelancer.delete(`/messages/${message.id}`);
+  const present = await messagePresenter(market.ctx, [...rows.values()], rows);
+  const [first, second] = [message, reply].map((sent) => present(rows.get(sent.id), conversation));
+  assert.deepEqual([first.deleted, first.attachment, second.replyTo.deleted], [true, null, true]);
 });
 
 test('a deleted account leaves only the files that it sent in conversations', async () => {

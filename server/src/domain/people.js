@@ -1,3 +1,4 @@
+import { BLOCKED } from '@freelancer-client-work/rules';
 import { notFound, Refusal, unauthorized } from './errors.js';
 
 /** Selects the people whom `userId` has blocked or is blocked by. */
@@ -10,12 +11,12 @@ export const blockedWith = (db, userId) =>
 
 /**
  * Locks the caller and another person, so that neither can block or be deleted meanwhile.
- * Gives the other, who must exist and have the other role.
+ * The other must exist and have the other role.
  */
 export async function lockPair(tx, user, otherId) {
   const people = await tx.db
     .selectFrom('users')
-    .select(['id', 'role', 'displayName', 'deletedAt'])
+    .select(['id', 'role', 'deletedAt'])
     .where('id', 'in', [user.id, otherId])
     .orderBy('id')
     .forNoKeyUpdate()
@@ -23,16 +24,19 @@ export async function lockPair(tx, user, otherId) {
   if (people.find(({ id }) => id === user.id).deletedAt) throw unauthorized();
   const other = people.find(({ role }) => role !== user.role);
   if (!other || other.deletedAt) throw notFound('person');
-  return other;
 }
 
-export async function refuseIfBlocked({ db }, userId, otherId) {
+export async function eitherBlocks({ db }, userId, otherId) {
   const block = await db
     .selectFrom(blockedWith(db, userId).as('blocked'))
     .select('id')
     .where('id', '=', otherId)
     .executeTakeFirst();
-  if (block) throw new Refusal('blocked', 'One of you has blocked the other.');
+  return Boolean(block);
+}
+
+export async function refuseIfBlocked(ctx, userId, otherId) {
+  if (await eitherBlocks(ctx, userId, otherId)) throw new Refusal('blocked', BLOCKED);
 }
 
 /** Locks the caller's own row and gives it, unless the account has just been deleted. */

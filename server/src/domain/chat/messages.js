@@ -8,6 +8,9 @@ import { findConversation } from './sides.js';
 /** Each message's text and file name, tagged with the ids of its conversation's two people. */
 export const messageSearch = textIndex('messageSearch');
 
+/** What is left of a message that is deleted. */
+export const DELETED = { deleted: 1, body: null, attachmentId: null, replyToId: null };
+
 export async function messagesById({ db }, ids) {
   if (ids.length === 0) return new Map();
   const rows = await db.selectFrom('messages').selectAll().where('id', 'in', ids).execute();
@@ -44,7 +47,11 @@ export async function messagePresenter(ctx, rows, known = new Map()) {
   const unknown = quotedIds.filter((id) => !known.has(id));
   const quoted = await messagesById(ctx, unknown);
   for (const id of quotedIds) if (known.has(id)) quoted.set(id, known.get(id));
-  const files = await attachmentsById(ctx, valuesOf([...rows, ...quoted.values()], 'attachmentId'));
+  const all = [...rows, ...quoted.values()];
+  const files = await attachmentsById(ctx, valuesOf(all, 'attachmentId'));
+  // A file that is not there went with its message, which was deleted after its row was read.
+  for (const row of all)
+    if (row.attachmentId && !files.has(row.attachmentId)) Object.assign(row, DELETED);
   const quote = (row) =>
     quoteOf({ ...row, deleted: row.deleted === 1, attachment: files.get(row.attachmentId) });
 
