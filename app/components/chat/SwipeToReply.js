@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -15,6 +16,12 @@ const CLEAR_OF_EDGE = { left: -space.xl };
 export function SwipeToReply({ enabled, onReply, style, children }) {
   const pulled = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: pulled.get() }] }));
+  // The row is reused for other messages, and a new callback would set its gesture up again.
+  const latest = useRef(onReply);
+  useEffect(() => {
+    latest.current = onReply;
+  });
+  const reply = () => latest.current();
 
   const swipe = usePanGesture({
     enabled,
@@ -27,7 +34,7 @@ export function SwipeToReply({ enabled, onReply, style, children }) {
     },
     onDeactivate: ({ canceled }) => {
       'worklet';
-      if (!canceled && pulled.get() >= REPLY_AT) scheduleOnRN(onReply);
+      if (!canceled && pulled.get() >= REPLY_AT) scheduleOnRN(reply);
       pulled.set(withTiming(0, SETTLE));
     },
   });

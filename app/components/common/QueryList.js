@@ -12,6 +12,7 @@ const NONE = [];
 // New rows arrive at the top, where they should be seen, not held out of view.
 const FOLLOW_TOP = { disabled: true };
 
+const DRAWN_AHEAD = 250;
 // Each batch of the first rows costs a layout, and a screen holds about this many.
 const FIRST_ROWS = { initialDrawBatchSize: 4 };
 
@@ -69,6 +70,7 @@ export function QueryList({ query, renderItem, header, empty, roomBelow = 0, ...
       }
       contentContainerStyle={[styles.content, { paddingBottom }]}
       maintainVisibleContentPosition={FOLLOW_TOP}
+      drawDistance={DRAWN_AHEAD}
       overrideProps={FIRST_ROWS}
       onEndReached={loadMore}
       onEndReachedThreshold={1}

@@ -1,4 +1,4 @@
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
 import { colors, type } from '../../styles/tokens';
 
 /** `variant` names a style in `type`, and `color` a colour in `colors`. */
@@ -6,8 +6,15 @@ export function Text({ variant = 'body', color = 'text', centred, style, ...prop
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[type[variant], { color: colors[color] }, centred && { textAlign: 'center' }, style]}
+      style={[variants[variant], inks[color], centred && styles.centred, style]}
       {...props}
     />
   );
 }
+
+// A browser turns these into classes once, and a plain object into an inline style at each render.
+const variants = StyleSheet.create(type);
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

@@ -24,7 +24,7 @@ export async function transact(ctx, work, attempt = 1) {
     try {
       await effect(ctx);
     } catch (error) {
-      ctx.log.error(error);
+      ctx.log.error({ code: error.code, stack: error.stack }, error.message);
     }
   }
   return result;
