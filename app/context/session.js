@@ -5,7 +5,7 @@ import { createAuth } from '../services/session';
 const AuthContext = createContext(null);
 const SessionContext = createContext(null);
 
-/** `signIn`, `signUp`, `signOut`, `deleteAccount`, and whether the last session `expired`. */
+/** `signIn`, `signUp`, `signOut`, `deleteAccount`, and if the last session `expired` or `signedOut`. */
 export const useAuth = () => use(AuthContext);
 
 /** The signed-in user's session, or null. */
@@ -13,7 +13,7 @@ export const useSession = () => use(SessionContext);
 
 export function SessionProvider({ children }) {
   const [auth] = useState(createAuth);
-  const { ready, session, expired } = useSyncExternalStore(auth.subscribe, auth.getState);
+  const { ready, session, ended } = useSyncExternalStore(auth.subscribe, auth.getState);
 
   useEffect(() => {
     auth.start();
@@ -22,7 +22,9 @@ export function SessionProvider({ children }) {
 
   if (!ready) return null;
   return (
-    <AuthContext value={{ ...auth, expired }}>
+    <AuthContext
+      value={{ ...auth, expired: ended === 'expired', signedOut: ended === 'signedOut' }}
+    >
       <SessionContext value={session}>
         {session ? (
           <QueryClientProvider client={session.queryClient}>{children}</QueryClientProvider>

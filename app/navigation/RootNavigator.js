@@ -6,7 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { ROUTES } from '../constants/routes';
-import { useSession } from '../context/session';
+import { useAuth, useSession } from '../context/session';
 import { colors } from '../styles/tokens';
 import { Alerts } from './Alerts';
 import { withHeader } from './AppHeader';
@@ -25,7 +25,9 @@ const toScreen = ({ name, component, title }) => (
 );
 
 export function RootNavigator({ linkingFor, onReady }) {
-  const role = useSession()?.role;
+  const session = useSession();
+  const role = session?.role;
+  const linking = linkingFor({ session, signedOut: useAuth().signedOut });
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
 
@@ -35,7 +37,7 @@ export function RootNavigator({ linkingFor, onReady }) {
   }
 
   return (
-    <NavigationContainer ref={navigation} theme={THEME} linking={linkingFor(role)} onReady={start}>
+    <NavigationContainer ref={navigation} theme={THEME} linking={linking} onReady={start}>
       {role ? (
         <Stack.Navigator
           screenOptions={withHeader}

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
-import { Linking } from 'react-native';
 import { ROUTES } from '../constants/routes';
+import { createLinkHolder } from './linkHolder';
 import { SIGN_IN_SCREENS, STACKS, TABS } from './screens';
 
 // Expo Go has no scheme of ours, and takes the path after the dev server's address.
@@ -18,27 +18,14 @@ const configFor = (role) => ({
 });
 
 /**
- * Gives `linkingFor(role)`: `clientwork://app/jobs/…` on a phone, and `/app/jobs/…` in a browser.
- * A phone holds a link until someone signs in, and opens it once, though each session starts a new
- * navigator and the system goes on reporting the link that launched the app.
+ * Gives `linkingFor({ session, signedOut })`: `clientwork://app/jobs/…` on a phone, and
+ * `/app/jobs/…` in a browser. A link waits for sign-in, and a sign-out drops it.
  */
 export function createLinking() {
-  let waiting = Linking.getInitialURL();
-
-  return (role) => ({
+  const holdLink = createLinkHolder();
+  return (auth) => ({
     prefixes: PREFIXES,
-    config: configFor(role),
-    getInitialURL() {
-      const url = waiting;
-      if (role) waiting = null;
-      return url;
-    },
-    subscribe(open) {
-      const subscription = Linking.addEventListener('url', ({ url }) => {
-        if (!role) waiting = url;
-        open(url);
-      });
-      return () => subscription.remove();
-    },
+    config: configFor(auth.session?.role),
+    ...holdLink(auth),
   });
 }

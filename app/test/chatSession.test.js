@@ -46,7 +46,7 @@ test('after a 401, the same person gets their draft back and their message goes'
   const { id, client, session } = await leaveWorkUnsent();
   await session.api.account.signOut();
   await session.chat.refreshList();
-  expect(auth.getState()).toMatchObject({ session: null, expired: true });
+  expect(auth.getState()).toMatchObject({ session: null, ended: 'expired' });
 
   const { chat, drafts } = await signIn(client);
   expect(drafts.get(`chat:${id}`)).toBe('half a thought');

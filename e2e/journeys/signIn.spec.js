@@ -1,5 +1,13 @@
 import { PASSWORD } from '../../server/test/support/person.js';
 import { expect, test } from './support/fixtures.js';
+import { invited } from './support/invited.js';
+
+const PENDING = 'Accept to write a proposal, or reject it.';
+
+async function signIn(phone, { email }) {
+  await phone.fill({ Email: email, Password: PASSWORD });
+  await phone.tap('Sign in');
+}
 
 test('sign-up shows each problem beside its field, then opens the tabs of that role', async ({
   open,
@@ -71,6 +79,36 @@ test('the Offline banner comes and goes with the connection', async ({ open, mar
   await phone.inspect('offline');
   await phone.setOffline(false);
   await expect(phone.alert('Offline')).toBeHidden();
+});
+
+test('a link waits for sign-in, through a reload, and a sign-out drops it', async ({
+  open,
+  market,
+}) => {
+  const { client, freelancer, invitation } = await invited(market);
+  const phone = await open(null, `invitations/${invitation.id}`);
+  await phone.tap('Sign up');
+  await phone.sees('Create your account');
+  await phone.page.reload();
+  await signIn(phone, freelancer);
+  await phone.sees(PENDING);
+
+  await phone.tap('Back');
+  await phone.tab('Profile').click();
+  await phone.tap(/^Sign out/);
+  await phone.dialog().getByRole('button', { name: 'Sign out' }).click();
+  await expect(phone.page).toHaveURL(/sign-in$/);
+  await signIn(phone, client);
+  await expect(phone.tab('My Jobs')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('a link outlasts a saved session that turns out to have ended', async ({ open, market }) => {
+  const { freelancer, invitation } = await invited(market);
+  await freelancer.post('/auth/sign-out');
+  const phone = await open(freelancer, `invitations/${invitation.id}`);
+  await phone.sees('Your session has ended');
+  await signIn(phone, freelancer);
+  await phone.sees(PENDING);
 });
 
 test('a session that ends elsewhere returns to Sign in', async ({ open, market }) => {

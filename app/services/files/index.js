@@ -1,6 +1,6 @@
 import { ApiError } from '../../api/errors';
 import { copyName, createCopies, FILE_GONE } from './copies';
-import { openDisk, wipeDisk } from './disk';
+import { openDisk } from './disk';
 import { handOff } from './handOff';
 import { stageFiles } from './staging';
 import { transfer } from './transfer';
@@ -12,7 +12,7 @@ export { wipeDisk as wipeFiles } from './disk';
  * the same fields and `local: true`. Its id becomes the attachment's.
  */
 export function createFiles(session) {
-  const { userId, api, storage, signal } = session;
+  const { api, storage, signal } = session;
   const disk = openDisk(session);
   const { copyOf, forget } = createCopies({ disk, storage, signal });
 
@@ -41,6 +41,5 @@ export function createFiles(session) {
 
     // What cannot be removed now goes at sign-out.
     release: (file) => disk.remove(copyName(file)).catch(() => {}),
-    wipe: (options) => wipeDisk(userId, options),
   };
 }

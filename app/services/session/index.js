@@ -16,16 +16,18 @@ function ownerOf(token) {
   }
 }
 
-/** Signs people in and out. Its state is `{ ready, session, expired }`. */
+const wipe = (userId) => Promise.all([wipeStorage(userId), wipeFiles(userId)]);
+
+/** Signs people in and out. Its state is `{ ready, session }`, and why the last session `ended`. */
 export function createAuth() {
-  const state = createStore({ ready: false, session: null, expired: false });
+  const state = createStore({ ready: false, session: null, ended: null });
   const { account } = createApi({ baseUrl: serverUrl });
   let leaving = Promise.resolve();
 
   async function open(token, user) {
-    const onUnauthorized = () => leave(session, { expired: true });
+    const onUnauthorized = () => leave(session, 'expired');
     const session = await openSession({ token, user, onUnauthorized });
-    state.set({ ready: true, session, expired: false });
+    state.set({ ready: true, session, ended: null });
   }
 
   async function resume() {
@@ -40,23 +42,23 @@ export function createAuth() {
   async function enter({ token, user }) {
     await leaving;
     const lastUser = await credentials.readLastUser();
-    if (lastUser && lastUser !== user.id)
-      await Promise.all([wipeStorage(lastUser), wipeFiles(lastUser)]);
+    if (lastUser && lastUser !== user.id) await wipe(lastUser);
     await credentials.saveLastUser(user.id);
     await credentials.saveToken(token);
     await open(token, user);
   }
 
   /** An expired session keeps its outbox and drafts, in case the same person signs in again. */
-  function leave(session, { expired }) {
+  function leave(session, ended) {
     if (session.signal.aborted) return leaving;
     session.close();
-    state.set({ ready: true, session: null, expired });
+    state.set({ ready: true, session: null, ended });
+    const keepOwn = ended === 'expired';
     leaving = Promise.allSettled([
       credentials.forgetToken(),
       deviceAlerts.clear(),
-      wipeStorage(session.userId, { keepOwn: expired }),
-      session.files.wipe({ keepOwn: expired }),
+      wipeStorage(session.userId, { keepOwn }),
+      wipeFiles(session.userId, { keepOwn }),
     ]);
     return leaving;
   }
@@ -78,16 +80,16 @@ export function createAuth() {
       createApi({ baseUrl: serverUrl, getToken: session.getToken })
         .account.signOut()
         .catch(() => {});
-      return leave(session, { expired: false });
+      return leave(session, 'signedOut');
     },
 
     async deleteAccount(form) {
       const { session } = state.get();
       // Apart from the session, which may end first: the server closes its socket on deletion.
       await createApi({ baseUrl: serverUrl, getToken: session.getToken }).account.remove(form);
-      await leave(session, { expired: false });
-      state.set({ ...state.get(), expired: false });
-      await Promise.all([wipeStorage(session.userId), wipeFiles(session.userId)]);
+      await leave(session, 'signedOut');
+      state.set({ ...state.get(), ended: 'signedOut' });
+      await wipe(session.userId);
     },
   };
 }
