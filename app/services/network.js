@@ -7,6 +7,8 @@ import { serverUrl } from './serverUrl';
 // By default NetInfo would ask Google, and what matters here is our own server.
 NetInfo.configure({
   reachabilityUrl: `${serverUrl}/health`,
+  // Its web build would take only a 200.
+  reachabilityTest: async ({ status }) => status === 204,
   reachabilityShortTimeout: 3 * SECOND,
   useNativeReachability: false,
 });

@@ -81,6 +81,20 @@ test('the Offline banner comes and goes with the connection', async ({ open, mar
   await expect(phone.alert('Offline')).toBeHidden();
 });
 
+test('a server that answers is not called offline while the socket is down', async ({
+  open,
+  market,
+}) => {
+  const { freelancer, job } = await invited(market);
+  const phone = await open(freelancer, 'profile');
+  await expect(phone.tab('Jobs')).toBeVisible();
+  await phone.page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await Promise.all([phone.page.waitForResponse('**/health'), phone.page.reload()]);
+  await phone.tab('Jobs').click();
+  await phone.sees(job.description);
+  await expect(phone.alert('Offline')).toBeHidden();
+});
+
 test('a link waits for sign-in, through a reload, and a sign-out drops it', async ({
   open,
   market,
