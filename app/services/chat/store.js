@@ -1,5 +1,7 @@
+import { createStore as createPlainStore } from '../../utils/store.js';
+
 /** Whether two values are the same, or are lists or records that hold the same values. */
-export function alike(a, b) {
+function alike(a, b) {
   if (a === b) return true;
   if (!(a instanceof Object && b instanceof Object)) return false;
   const keys = Object.keys(a);
@@ -11,17 +13,11 @@ export const stable = (previous, next) => (alike(previous, next) ? previous : ne
 
 /** A value for React's `useSyncExternalStore`. Setting one that is alike changes nothing. */
 export function createStore(value) {
-  const listeners = new Set();
+  const store = createPlainStore(value);
   return {
-    get: () => value,
+    ...store,
     set(next) {
-      if (alike(value, next)) return;
-      value = next;
-      for (const listener of listeners) listener();
-    },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+      if (!alike(store.get(), next)) store.set(next);
     },
   };
 }
