@@ -12,8 +12,8 @@ const hasImage = ({ attachment }) => Boolean(attachment?.width);
 
 /** The messages of a conversation that have a file, newest first. */
 export function useConversationFiles(id, options) {
-  const { api } = useSession();
-  const fetchPage = ({ cursor }) => api.conversations.files(id, { cursor, limit: PAGE });
+  const { chat } = useSession();
+  const fetchPage = ({ cursor }) => chat.thread(id).fetchFiles({ cursor, limit: PAGE });
   return useList('file', fetchPage, { id }, { staleTime: 0, ...options });
 }
 

@@ -1,6 +1,7 @@
 import { startChat } from '../../server/test/support/chat.js';
 import { OLD_OFFICE, pdf, png, zip } from '../../server/test/support/files.js';
 import { upload } from '../../server/test/support/samples.js';
+import { sayMany } from './support/chat.js';
 import { attach, expectPicture, save, storedFiles } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -127,6 +128,19 @@ test("a deleted message's copies go at once, and all others at sign-out", async 
   await daniel.tap(/^Sign out/);
   await daniel.dialog().getByRole('button', { name: 'Sign out' }).click();
   await expect.poll(() => storedFiles(daniel)).toEqual([]);
+});
+
+test('a file seen only on the Files page goes when its message is deleted', async ({
+  market,
+  open,
+}) => {
+  const { id, client, freelancer } = await startChat(market);
+  const [first] = await send(freelancer, { 'a.png': await png(), 'b.png': await png() });
+  await sayMany(freelancer, 60);
+  const daniel = await open(client, `messages/${id}/files`);
+  await expect.poll(() => storedFiles(daniel)).toHaveLength(2);
+  await freelancer.delete(`/messages/${first.id}`);
+  await expect.poll(() => storedFiles(daniel)).toHaveLength(1);
 });
 
 test('the Files page has images in a grid and documents in a list', async ({ market, open }) => {

@@ -3,6 +3,7 @@ import { createList } from './list.js';
 import { createListView } from './listView.js';
 import { createOutbox } from './outbox.js';
 import { createReadMarks } from './readMarks.js';
+import { createRecentFiles } from './recentFiles.js';
 import { createSender } from './sender.js';
 import { keyed } from './store.js';
 import { createSync } from './sync.js';
@@ -42,6 +43,7 @@ export function createChat({ clock = systemClock, ...parts }) {
   const cache = createCache(env);
   const list = createList(env, { idsInUse, onChange: render });
   const readMarks = createReadMarks(env, { cache, onRead: list.hear, onChange: render });
+  const recentFiles = createRecentFiles(env, { cache });
   const uploads = createUploads(env);
   const outbox = createOutbox(env, {
     onChange() {
@@ -56,8 +58,10 @@ export function createChat({ clock = systemClock, ...parts }) {
     onRefused: list.refetch,
   });
   const listView = createListView(list, { cache, outbox, readMarks });
-  const threads = keyed((id) => createThread(env, id, { cache, list, outbox, sender, readMarks }));
-  const sync = createSync(env, { cache, list, threads, sender, idsInUse });
+  const threads = keyed((id) =>
+    createThread(env, id, { cache, list, outbox, sender, readMarks, recentFiles }),
+  );
+  const sync = createSync(env, { cache, list, threads, sender, recentFiles, idsInUse });
 
   return {
     list: listView.store,
@@ -72,7 +76,13 @@ export function createChat({ clock = systemClock, ...parts }) {
 
     /** Loads what was saved. The socket is connected afterwards, and that starts the first sync. */
     async start() {
-      await Promise.all([cache.start(), listView.load(), readMarks.load(), outbox.load()]);
+      await Promise.all([
+        cache.start(),
+        listView.load(),
+        readMarks.load(),
+        recentFiles.load(),
+        outbox.load(),
+      ]);
       render();
       sender.pump();
       sync.listen();

@@ -4,11 +4,12 @@ import { isMessage } from './run.js';
 const DEAL_RESOURCES = ['invitation', 'proposal', 'offer', 'contract'];
 
 /** Keeps the list and the threads level with the server. It listens first, and then fetches. */
-export function createSync(env, { cache, list, threads, sender, idsInUse }) {
+export function createSync(env, { cache, list, threads, sender, recentFiles, idsInUse }) {
   const incomingListeners = new Set();
 
   async function syncAll() {
     sender.pump();
+    recentFiles.check();
     const inUse = idsInUse();
     await Promise.all([list.refresh(), ...inUse.map((id) => threads(id).controls.reload())]);
     // What is saved for reading offline may have grown, or hold a message that was deleted.

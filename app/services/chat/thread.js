@@ -5,7 +5,7 @@ import { createTyping } from './typing.js';
 import { createView } from './view.js';
 
 /** One conversation. Its `controls` are what a screen gets; the rest is for the chat client. */
-export function createThread(env, id, { cache, list, outbox, sender, readMarks }) {
+export function createThread(env, id, { cache, list, outbox, sender, readMarks, recentFiles }) {
   const conversation = createStore(list.recordOf(id));
   const typing = createTyping(env, id);
   // Counts, since the same conversation can be in the stack twice.
@@ -15,6 +15,7 @@ export function createThread(env, id, { cache, list, outbox, sender, readMarks }
 
   const timeline = createTimeline(env, id, {
     cache,
+    recentFiles,
     onEntries: outbox.reconcile,
     onDiverged() {
       seenSeq = 0;
@@ -90,6 +91,13 @@ export function createThread(env, id, { cache, list, outbox, sender, readMarks }
     async send(draft) {
       await outbox.add(id, draft, view.jumpToLatest);
       typing.stop();
+    },
+
+    /** A page of the messages that have a file, newest first. */
+    async fetchFiles(params) {
+      const page = await env.api.conversations.files(id, params);
+      recentFiles.note(page.items);
+      return page;
     },
 
     async remove(messageId) {

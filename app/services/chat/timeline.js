@@ -14,7 +14,8 @@ const KEPT_WHEN_CLOSED = 200;
  *   trusted   whether the run has been checked against the server since the socket connected
  *   swaps     how often the run was replaced
  */
-export function createTimeline(env, conversationId, { cache, onEntries, onDiverged, onChange }) {
+export function createTimeline(env, conversationId, parts) {
+  const { cache, recentFiles, onEntries, onDiverged, onChange } = parts;
   const state = {
     run: null,
     early: new Map(),
@@ -37,12 +38,13 @@ export function createTimeline(env, conversationId, { cache, onEntries, onDiverg
   function eraseDeleted() {
     const clean = (entry) => {
       const erased = erase(entry, deletedIds);
-      if (entry.attachmentId && erased.deleted) env.files.forget(entry.attachmentId);
+      if (entry.attachmentId && erased.deleted) recentFiles.forget(entry);
       return erased;
     };
     state.run &&= state.run.map(clean);
     state.past &&= state.past.map(clean);
     for (const [seq, entry] of state.early) state.early.set(seq, clean(entry));
+    recentFiles.forgetAmong(deletedIds);
   }
 
   /** Acks, live events and pages all come through here. `place` puts them in the state. */
@@ -60,6 +62,7 @@ export function createTimeline(env, conversationId, { cache, onEntries, onDiverg
       state.run = extend(state.run, state.past);
       state.past = null;
     }
+    recentFiles.note(entries);
     for (const id of deletedBy(entries)) deletedIds.add(id);
     if (deletedIds.size > 0) eraseDeleted();
 
