@@ -48,8 +48,9 @@ export function Alerts({ navigation }) {
 
   const announce = useEffectEvent((notification) => {
     if (!isInFront()) return deviceAlerts.show({ ...notification, userId });
-    // The subject's own screen already shows the news.
-    if (subjectId && notification.refId === subjectId) return;
+    // The subject's own screen already shows the news. A message is raised only if it is out of
+    // sight, as it is from its conversation's Files page.
+    if (subjectId && notification.refId === subjectId && notification.type !== 'message') return;
     toast.notice(notification.title, {
       about: notification.refId,
       detail: notification.body,

@@ -143,6 +143,20 @@ test('a file seen only on the Files page goes when its message is deleted', asyn
   await expect.poll(() => storedFiles(daniel)).toHaveLength(1);
 });
 
+test('on the Files page, a new message in that conversation gets its banner', async ({
+  market,
+  open,
+}) => {
+  const { id, client, freelancer } = await startChat(market);
+  const daniel = await open(client, `messages/${id}/files`);
+  await daniel.sees('No images yet');
+  // The PushService notes this once the socket has connected.
+  await daniel.page.waitForFunction(() => Object.keys(localStorage).join().includes('push/'));
+  await freelancer.say('One more thing');
+  await daniel.alert('One more thing').click();
+  await expect(daniel.field('Message')).toBeVisible();
+});
+
 test('the Files page has images in a grid and documents in a list', async ({ market, open }) => {
   const { id, client, freelancer } = await startChat(market);
   const daniel = await open(client, `messages/${id}/files`);
