@@ -6,6 +6,16 @@ const GATHER = 30;
 // A move on any of these can alter the others: a hire changes a job, a proposal and an invitation.
 const DEALS = ['job', 'freelancer', 'invitation', 'proposal', 'offer', 'contract', 'milestone'];
 
+const FILES = { queryKey: ['file'] };
+
+const without = (list, id) => ({
+  ...list,
+  pages: list.pages.map((page) => ({
+    ...page,
+    items: page.items.filter((item) => item.id !== id),
+  })),
+});
+
 /**
  * Marks queries stale after news. The library lets a first load, or a covered screen's, run on
  * and calls its answer fresh though it may predate the news, so those are marked again afterwards.
@@ -38,8 +48,10 @@ export function followChanges({ socket, queryClient }) {
     }, GATHER);
   });
 
-  socket.on(EVENTS.messageNew, ({ attachmentId, kind }) => {
-    if (attachmentId || kind === 'deletion') markStale(queryClient, { queryKey: ['file'] });
+  socket.on(EVENTS.messageNew, ({ attachmentId, targetId }) => {
+    // Its name and caption must not stay in the list that is saved for offline use.
+    if (targetId) queryClient.setQueriesData(FILES, (list) => list && without(list, targetId));
+    if (attachmentId || targetId) markStale(queryClient, FILES);
   });
 
   // Nothing was heard while the socket was down.

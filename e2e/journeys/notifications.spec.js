@@ -81,6 +81,7 @@ test('news that arrives during a slow first load is not lost to its older answer
     { times: 1 },
   );
   await ama.tap('Notifications');
+  await announced;
   await expect(ama.button(/^Unread.*Van livery/)).toBeVisible();
 });
 

@@ -143,6 +143,26 @@ test('a file seen only on the Files page goes when its message is deleted', asyn
   await expect.poll(() => storedFiles(daniel)).toHaveLength(1);
 });
 
+test("a deleted message's file name leaves what is saved for offline use", async ({
+  market,
+  open,
+}) => {
+  const { id, client, freelancer } = await startChat(market);
+  const [message] = await send(freelancer, { 'salaries.pdf': pdf() });
+  const daniel = await open(client, `messages/${id}/files`);
+  const savedLists = () =>
+    daniel.page.evaluate(() =>
+      Object.entries(localStorage)
+        .filter(([key]) => key.includes('["file"'))
+        .join(),
+    );
+  await expect.poll(savedLists).toContain('salaries.pdf');
+  await daniel.tap('Back');
+  await daniel.heading('My Jobs').waitFor();
+  await freelancer.delete(`/messages/${message.id}`);
+  await expect.poll(savedLists).not.toContain('salaries.pdf');
+});
+
 test('on the Files page, a new message in that conversation gets its banner', async ({
   market,
   open,

@@ -1,4 +1,4 @@
-import { fetchMissed } from './catchUp.js';
+import { fetchMissed, LARGEST_PAGE } from './catchUp.js';
 import { deletedBy, erase, extend, firstSeq, lastSeq, touches } from './run.js';
 import { oneAtATime } from './timing.js';
 
@@ -135,7 +135,9 @@ export function createTimeline(env, conversationId, parts) {
       state.trusted = false;
     },
 
-    fetchOlder: () => fetchHistory({ before: firstSeq(state.past ?? state.run) }, growHistory),
+    // Each page put above costs the list a frame, so they are few and large.
+    fetchOlder: () =>
+      fetchHistory({ before: firstSeq(state.past ?? state.run), limit: LARGEST_PAGE }, growHistory),
 
     fetchNewer: () => fetchHistory({ since: lastSeq(state.past) }, growHistory),
 

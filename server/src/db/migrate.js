@@ -56,7 +56,7 @@ function tools(db, engine) {
 
 export async function migrate({ db, engine }) {
   const migrations = {};
-  for (const file of await readdir(FOLDER)) {
+  for (const file of (await readdir(FOLDER)).filter((name) => name.endsWith('.js'))) {
     const { up } = await import(new URL(file, FOLDER));
     migrations[file.replace('.js', '')] = { up: (trx) => up(tools(trx, engine)) };
   }

@@ -17,6 +17,9 @@ const PRAGMAS = [
   'foreign_keys = ON',
   'secure_delete = FAST',
   'cache_size = -32768',
+  // A statement that writes many rows would otherwise keep its undo log in a file.
+  'temp_store = MEMORY',
+  'wal_autocheckpoint = 2000',
 ];
 const KEPT_STATEMENTS = 500;
 

@@ -23,9 +23,11 @@ export const sqliteText = {
       .join(' AND '),
   textMatches,
 
+  // The driver binds every number as a real, and FTS5 seeks only to an integer.
   newestMatches: (name, { query, before, keep, rows }) => sql`(
     select rowid from ${sql.table(name)}
-    where ${textMatches(name, query)} and rowid < ${before} and ${keep(sql.ref(`${name}.rowid`))}
+    where ${textMatches(name, query)} and rowid < cast(${before} as integer)
+      and ${keep(sql.ref(`${name}.rowid`))}
     order by rowid desc limit ${rows}
   )`,
 };

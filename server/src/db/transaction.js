@@ -1,3 +1,5 @@
+import { logFailure } from './logFailure.js';
+
 const ATTEMPTS = 3;
 
 /**
@@ -24,7 +26,7 @@ export async function transact(ctx, work, attempt = 1) {
     try {
       await effect(ctx);
     } catch (error) {
-      ctx.log.error({ code: error.code, stack: error.stack }, error.message);
+      logFailure(ctx.log, error);
     }
   }
   return result;

@@ -1,4 +1,5 @@
 import { ERROR_STATUS } from '@freelancer-client-work/rules';
+import { logFailure } from '../db/logFailure.js';
 
 /** A request that the rules turn down. Its message is fit to show. */
 export class Refusal extends Error {
@@ -39,8 +40,7 @@ export function toRefusal(error, log) {
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new Refusal('bad_request', 'That request could not be read.');
   }
-  // Only these: a database error's other fields can quote what people wrote.
-  log.error({ code: error.code, stack: error.stack }, error.message);
+  logFailure(log, error);
   if (FULL_DISK.test(error.code)) {
     return new Refusal(
       'unavailable',

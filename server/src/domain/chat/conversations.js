@@ -1,3 +1,4 @@
+import { prepared } from '../../db/prepared.js';
 import { notFound } from '../errors.js';
 import { dealsOf } from '../standing.js';
 import { isoTime } from '../wire.js';
@@ -24,16 +25,17 @@ export function presentSubject(row, user) {
   };
 }
 
+const LAST_MESSAGE = { id: 'uuid', lastMessageSeq: 'integer' };
+
 /** By the numbers already read, so that a message sent meanwhile is not shown without its count. */
-function lastMessagesOf({ db }, rows) {
-  const isLastOf = ({ and }, { id, lastMessageSeq }) =>
-    and({ conversationId: id, seq: lastMessageSeq });
-  return db
-    .selectFrom('messages')
-    .selectAll()
-    .where((eb) => eb.or(rows.map((row) => isLastOf(eb, row))))
-    .execute();
-}
+const lastMessagesOf = prepared((db, $, engine) =>
+  db
+    .selectFrom(engine.rowsOf($.rows, LAST_MESSAGE).as('last'))
+    .innerJoin('messages', (join) =>
+      join.onRef('conversationId', '=', 'last.id').onRef('seq', '=', 'last.lastMessageSeq'),
+    )
+    .selectAll('messages'),
+);
 
 /** Those of `ids` that `user` is in, as they are sent, by id. */
 export async function conversationsById(ctx, user, ids) {
@@ -43,7 +45,7 @@ export async function conversationsById(ctx, user, ids) {
   const rows = found.filter((row) => row[mine.id] === user.id);
   const aboutJobs = rows.filter(({ jobId }) => jobId);
   const [lastMessages, deals] = await Promise.all([
-    lastMessagesOf(ctx, rows),
+    lastMessagesOf(ctx, { rows: JSON.stringify(rows, Object.keys(LAST_MESSAGE)) }),
     dealsOf(ctx, aboutJobs, user.role),
   ]);
   const presentMessage = await messagePresenter(ctx, lastMessages);

@@ -36,15 +36,17 @@ const isAfter = ({ lastMessageAt, n }, [time, number]) =>
 export async function listConversations(ctx, user, { q, cursor, limit }) {
   const all = await OVERVIEWS[user.role](ctx, { userId: user.id, q: q || null });
   const matches = q && textMatcher(q);
-  const rest = all
-    .filter((row) => !cursor || isAfter(row, cursor))
-    .filter(({ displayName, title }) => !q || matches(`${displayName} ${title ?? ''}`));
-  const ids = rest.slice(0, limit).map(({ id }) => id);
+  const found = [];
+  for (const row of cursor ? all.filter((each) => isAfter(each, cursor)) : all) {
+    if (!q || matches(`${row.displayName} ${row.title ?? ''}`)) found.push(row);
+    if (found.length > limit) break;
+  }
+  const ids = found.slice(0, limit).map(({ id }) => id);
   const records = await conversationsById(ctx, user, ids);
   const cursorOf = ({ lastMessageAt, n }) => [lastMessageAt, n];
   return {
-    ...page(rest, limit, ({ id }) => records.get(id), cursorOf),
+    ...page(found, limit, ({ id }) => records.get(id), cursorOf),
     unreadTotal: unreadIn(all),
-    unreadFurther: unreadIn(rest.slice(limit)),
+    unreadFurther: found.length > limit ? unreadIn(all.slice(all.indexOf(found[limit]))) : 0,
   };
 }

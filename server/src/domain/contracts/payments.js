@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MOST_MILESTONES, toAmount } from '@freelancer-client-work/rules';
+import { logFailure } from '../../db/logFailure.js';
 import { transact } from '../../db/transaction.js';
 import { announce } from '../dealings.js';
 import { milestoneNotices } from '../notifications/notices.js';
@@ -98,7 +99,7 @@ function settleAll(ctx, payments) {
   const waiting = payments.values();
   async function takeTurns() {
     for (const payment of waiting) {
-      await settle(ctx, payment).catch(({ stack, message }) => ctx.log.error({ stack }, message));
+      await settle(ctx, payment).catch((error) => logFailure(ctx.log, error));
     }
   }
   return Promise.all(Array.from({ length: AT_ONCE }, takeTurns));

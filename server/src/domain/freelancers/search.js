@@ -11,6 +11,8 @@ const index = textIndex('freelancerSearch');
 const EVERYONE = 'freelancer';
 const FROM_THE_TOP = [1000, 0];
 
+const skillTag = (key) => `skill:${key}`;
+
 /** Brings the search up to date with an account's row. A deleted account leaves it. */
 export async function indexFreelancer(tx, row) {
   if (row.role !== 'freelancer') return;
@@ -21,7 +23,7 @@ export async function indexFreelancer(tx, row) {
   const skills = JSON.parse(row.skills);
   const keys = skills.map(skillKey);
   const text = [row.displayName, row.title, ...skills].join(' ');
-  await index.add(tx, [{ n: row.n, text, tags: [EVERYONE, ...keys.map((key) => `skill:${key}`)] }]);
+  await index.add(tx, [{ n: row.n, text, tags: [EVERYONE, ...keys.map(skillTag)] }]);
   const alerts = Number(JSON.parse(row.notify).new_job === true);
   if (keys.length > 0) {
     await tx.db
@@ -32,18 +34,17 @@ export async function indexFreelancer(tx, row) {
 }
 
 /** Those who have some of the `wanted` skills, most first. */
-function overlapping({ db, engine }, { wanted, words, filtered, hidden, cursor, rows }) {
+function overlapping({ db, engine }, { wanted, narrowedTo, hidden, cursor, rows }) {
+  const holders = wanted
+    .map((key) => index.matching(db, engine, narrowedTo([skillTag(key)])).select('rowid as userN'))
+    .reduce((all, some) => all.unionAll(some));
   const overlap = db.fn.countAll();
   const ranked = db
-    .selectFrom('freelancerSkills')
+    .selectFrom(holders.as('holders'))
     .select(['userN', overlap.as('overlap')])
-    .where('skill', 'in', wanted)
     .groupBy('userN')
     .having((eb) => eb(eb.refTuple(overlap, 'userN'), '<', eb.tuple(...cursor)))
     .having('userN', 'not in', hidden)
-    .$if(filtered, (query) =>
-      query.having('userN', 'in', index.matching(db, engine, words).select('rowid')),
-    )
     .orderBy('overlap', 'desc')
     .orderBy('userN', 'desc')
     .limit(rows);
@@ -87,18 +88,20 @@ export async function searchFreelancers(
 ) {
   const job = jobId && (await findJob(ctx, jobId));
   if (job && job.clientId !== user.id) throw notFound('job');
-  const words = index.query(ctx, q, skill ? [`skill:${skillKey(skill)}`] : q ? [] : [EVERYONE]);
+  const chosen = skill ? [skillTag(skillKey(skill))] : [];
+  const narrowedTo = (tags) => index.query(ctx, q, [...chosen, ...tags]);
+  const words = narrowedTo(q || skill ? [] : [EVERYONE]);
   if (!words) return { items: [], nextCursor: null };
 
   const search = {
     wanted: job ? JSON.parse(job.skills).map(skillKey) : [],
     words,
-    filtered: Boolean(q || skill),
+    narrowedTo,
     hidden: ctx.db.selectFrom('users').select('n').where('id', 'in', blockedWith(ctx.db, user.id)),
     cursor,
     rows: limit + 1,
   };
-  const rows = job && cursor[0] > 0 ? await overlapping(ctx, search) : [];
+  const rows = search.wanted.length > 0 && cursor[0] > 0 ? await overlapping(ctx, search) : [];
   if (rows.length <= limit)
     rows.push(...(await others(ctx, { ...search, rows: limit + 1 - rows.length })));
 

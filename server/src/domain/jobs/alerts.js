@@ -1,6 +1,7 @@
 // Posting a job only queues its alerts. They go out in small batches, so that nobody waits on them.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { skillKey } from '@freelancer-client-work/rules';
+import { logFailure } from '../../db/logFailure.js';
 import { transact } from '../../db/transaction.js';
 import { tellOfNewJob } from '../notifications/notices.js';
 import { blockedWith } from '../people.js';
@@ -33,6 +34,7 @@ function nextListeners({ db }, skills, after) {
     .execute();
 }
 
+/** Gives whether more may be waiting. */
 async function sendBatch(tx, jobId) {
   await lockJob(tx, jobId);
   const queued = await tx.db
@@ -40,10 +42,13 @@ async function sendBatch(tx, jobId) {
     .selectAll()
     .where('jobId', '=', jobId)
     .executeTakeFirst();
-  if (!queued) return;
+  if (!queued) return false;
   const job = (await jobsById(tx, [jobId])).get(jobId);
   const batch = job?.status === 'open' ? await nextListeners(tx, job.skills, queued.lastUserN) : [];
-  if (batch.length === 0) return tx.db.deleteFrom('jobAlerts').where('jobId', '=', jobId).execute();
+  if (batch.length === 0) {
+    await tx.db.deleteFrom('jobAlerts').where('jobId', '=', jobId).execute();
+    return false;
+  }
 
   const people = await tx.db
     .selectFrom('users')
@@ -65,12 +70,23 @@ async function sendBatch(tx, jobId) {
     .set({ lastUserN: batch.at(-1).userN })
     .where('jobId', '=', jobId)
     .execute();
+  return true;
 }
 
-export async function sendJobAlerts(ctx) {
-  const next = () => ctx.db.selectFrom('jobAlerts').select('jobId').limit(1).executeTakeFirst();
-  for (let queued = await next(); queued; queued = await next()) {
-    await transact(ctx, (tx) => sendBatch(tx, queued.jobId));
-    await nextTurn();
+/** Oldest job first. One that fails waits for the next sweep, and holds up no other. */
+export async function sendJobAlerts(ctx, signal) {
+  const queued = await ctx.db
+    .selectFrom('jobAlerts')
+    .innerJoin('jobs', 'jobs.id', 'jobId')
+    .select('jobId')
+    .orderBy('jobs.n')
+    .execute();
+  for (const { jobId } of queued) {
+    try {
+      while (!signal.aborted && (await transact(ctx, (tx) => sendBatch(tx, jobId))))
+        await nextTurn();
+    } catch (error) {
+      logFailure(ctx.log, error);
+    }
   }
 }
