@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Header } from '../components/common/Header';
 import { IconButton } from '../components/common/IconButton';
 import { ROUTES } from '../constants/routes';
@@ -21,6 +22,7 @@ function Bell({ navigation }) {
 function AppHeader({ navigation, options, back }) {
   return (
     <Header
+      covered={!useIsFocused()}
       title={options.title}
       middle={options.headerTitle?.({ children: options.title })}
       end={options.headerRight ? options.headerRight() : <Bell navigation={navigation} />}

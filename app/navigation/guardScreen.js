@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
 import { ROUTES } from '../constants/routes';
@@ -7,10 +7,14 @@ import { InFrontContext } from '../context/inFront';
 import { layout } from '../styles/layout';
 
 function Scene({ atOnce, children }) {
-  const inFront = useDeferredValue(useIsFocused());
-  const drawn = useDeferredValue(true, atOnce);
+  const focused = useIsFocused();
+  const inFront = useDeferredValue(focused, atOnce && focused);
+  // A link opens over a tab, which can wait until it is seen.
+  const [drawn, setDrawn] = useState(atOnce);
+  if (inFront && !drawn) setDrawn(true);
   return (
-    <View aria-busy={!drawn} style={layout.fill}>
+    // In a browser, index.html hides what is inert.
+    <View inert={!focused} aria-busy={focused && !drawn} style={layout.fill}>
       <InFrontContext value={inFront}>
         <ErrorBoundary>{drawn && children}</ErrorBoundary>
       </InFrontContext>

@@ -19,11 +19,12 @@
       #root {
         display: flex;
       }
-      /* A covered screen or tab is not painted and takes no focus, but keeps its layout. Without one,
-         its list measures empty rows and loses its place. */
-      [aria-hidden='true'][style*='display: none'],
-      [style*='z-index: -1'] > [aria-hidden='true'] {
+      /* A covered screen keeps its layout. Without one, its list measures empty rows and loses its place. */
+      [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
+      }
+      /* Its content is not painted. Chromium can go on applying the rule above, so that must not hide it. */
+      [inert][aria-busy] {
         content-visibility: hidden;
       }
       textarea {

@@ -14,11 +14,14 @@ export function HeaderTitle({ children }) {
   );
 }
 
-/** `middle` replaces the centred title, and `end` is the button on the right. */
-export function Header({ title, middle, end, onBack, offline }) {
+/**
+ * `middle` replaces the centred title, and `end` is the button on the right. A browser
+ * keeps a `covered` header in the page, where the Tab key must not stop.
+ */
+export function Header({ title, middle, end, onBack, offline, covered }) {
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: top }]}>
+    <View inert={covered} style={[styles.header, { paddingTop: top }]}>
       <View style={styles.bar}>
         <View style={styles.side}>
           {onBack && <IconButton boxed icon="chevron-back" label="Back" onPress={onBack} />}
