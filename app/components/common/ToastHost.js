@@ -51,11 +51,23 @@ export function ToastHost() {
   const { top } = useSafeAreaInsets();
   const motion = useReducedMotion() ? { animationConfig: NO_SLIDE } : null;
   useEffect(() => resumeToast, []);
-  // Below the header, so that Back and the bell stay within reach.
-  return <Toast config={RENDERERS} topOffset={top + size.header + space.sm} {...motion} />;
+  return (
+    <View style={[styles.stage, { top: top + size.header + space.xs }]}>
+      <Toast config={RENDERERS} topOffset={space.xs} {...motion} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  // A toast slides out from under the header, so that Back and the bell stay within reach.
+  stage: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   frame: { width: '100%', maxWidth: size.column, paddingHorizontal: space.md },
   toast: {
     padding: space.md,
