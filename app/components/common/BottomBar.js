@@ -4,16 +4,24 @@ import { colors, space } from '../../styles/tokens';
 import { DoubleTapShield } from './DoubleTapShield';
 import { Text } from './Text';
 
+export const NEEDS_CONNECTION = 'You need a connection for this.';
+
+/** Says why the buttons under it are disabled. */
+export function BarNote({ note }) {
+  if (!note) return null;
+  return (
+    <Text variant="small" color="muted" centred>
+      {note}
+    </Text>
+  );
+}
+
 /** A screen's main actions. `note` says why they are disabled, when they are. */
 export function BottomBar({ note, children }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingBottom: space.md + bottom }]}>
-      {Boolean(note) && (
-        <Text variant="small" color="muted" centred>
-          {note}
-        </Text>
-      )}
+      <BarNote note={note} />
       {children}
       <DoubleTapShield />
     </View>

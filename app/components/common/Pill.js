@@ -27,8 +27,8 @@ export function Pill({ title, on, icon, endIcon, role = 'button', ...props }) {
 }
 
 /** Their touch targets already keep rows of pills apart. */
-export function PillRow({ style, ...props }) {
-  return <View style={[styles.row, style]} {...props} />;
+export function PillRow(props) {
+  return <View style={styles.row} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,13 @@
 import { formatSize, MAX_FILE_BYTES } from '@freelancer-client-work/rules';
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
+import { useStore } from '../../utils/useStore';
 import { Button } from '../common/Button';
-import { Text } from '../common/Text';
+import { Field } from '../form/Field';
 import { PhotoAccessSheet } from './PhotoAccessSheet';
 import { StagedFile } from './StagedFiles';
-import { useStore } from '../../utils/useStore';
+
+const HINT = `An image, PDF, Office document, text or zip file, up to ${formatSize(MAX_FILE_BYTES)}.`;
 
 /** A form's optional file. `attachment` is from `useSingleAttachment`. */
 export function AttachmentField({ attachment: { staged, upload, cancel } }) {
@@ -15,8 +17,7 @@ export function AttachmentField({ attachment: { staged, upload, cancel } }) {
   const look = { kind: 'secondary', small: true, grow: true };
 
   return (
-    <View style={layout.tight}>
-      <Text variant="label">Attachment (optional)</Text>
+    <Field label="Attachment (optional)" hint={HINT}>
       {file ? (
         <StagedFile file={file} staged={staged} transfer={transfer} />
       ) : (
@@ -37,10 +38,7 @@ export function AttachmentField({ attachment: { staged, upload, cancel } }) {
           />
         </View>
       )}
-      <Text variant="small" color="muted">
-        An image, PDF, Office document, text or zip file, up to {formatSize(MAX_FILE_BYTES)}.
-      </Text>
       <PhotoAccessSheet staged={staged} />
-    </View>
+    </Field>
   );
 }

@@ -4,11 +4,11 @@ import { DatePicker } from './DatePicker';
 import { Field, InputBox } from './Field';
 
 /** An optional day from today on. Its value is `YYYY-MM-DD`, or null. */
-export function DateField({ control, name, label, hint, style }) {
+export function DateField({ control, name, label, hint }) {
   const { field, fieldState } = useController({ control, name });
   const { value, onChange } = field;
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message} style={style}>
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
       <InputBox invalid={fieldState.invalid}>
         <DatePicker label={label} value={value} onChange={onChange} />
         {Boolean(value) && (

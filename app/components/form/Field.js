@@ -15,9 +15,9 @@ function FieldError({ message }) {
 }
 
 /** The label above a control, and under it the error or else the hint. `aside` sits opposite them. */
-export function Field({ label, hint, error, aside, style, children }) {
+export function Field({ label, hint, error, aside, children }) {
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       <Text variant="label" color="secondary">
         {label}
       </Text>

@@ -16,7 +16,7 @@ function Counter({ text, min = 0, max }) {
 }
 
 /** A form's text field. `counted` is its `{ min, max }` from `rules`, and `lines` makes it tall. */
-export function TextField({ control, name, label, hint, icon, counted, style, ...props }) {
+export function TextField({ control, name, label, hint, icon, counted, ...props }) {
   const { field, fieldState } = useController({ control, name });
   const { value, onChange, onBlur, ref } = field;
   const text = value ?? '';
@@ -26,7 +26,6 @@ export function TextField({ control, name, label, hint, icon, counted, style, ..
       hint={hint}
       error={fieldState.error?.message}
       aside={counted && <Counter text={text} {...counted} />}
-      style={style}
     >
       <Input
         ref={ref}

@@ -3,7 +3,7 @@ import { timeAgo } from '../../utils/dates';
 import { useNow } from '../../utils/useNow';
 import { Badge } from '../common/Badge';
 import { Hero } from '../common/Hero';
-import { JOB_STATUSES } from './JobStatus';
+import { JOB_BADGES } from './status';
 
 /** `facts` replace the usual three. */
 export function JobHero({ job, facts }) {
@@ -11,7 +11,7 @@ export function JobHero({ job, facts }) {
   const usual = [
     { icon: 'cash-outline', label: 'Budget', value: formatPrice(job.budget, job) },
     { icon: 'time-outline', label: 'Posted', value: timeAgo(job.createdAt, now) },
-    { icon: 'pulse-outline', label: 'Status', value: JOB_STATUSES[job.status].label },
+    { icon: 'pulse-outline', label: 'Status', value: JOB_BADGES[job.status].label },
   ];
   // All that is left of a deleted job is its title.
   if (job.deleted) return <Hero title={job.title} subtitle="This job has been deleted." />;

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { colors, size, space } from '../../styles/tokens';
 import { timeAgo } from '../../utils/dates';
+import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
 import { Text } from '../common/Text';
-import { JobStatus } from './JobStatus';
+import { JOB_BADGES } from './status';
 
 function Tally({ icon, text, strong }) {
   const color = strong ? 'action' : 'muted';
@@ -44,7 +45,7 @@ export function OwnJobCard({ job, now, onPress }) {
         />
         <Tally icon="mail-outline" text={plural(job.invitationCount, 'invitation')} />
         <View style={styles.status}>
-          <JobStatus status={job.status} />
+          <Badge {...JOB_BADGES[job.status]} />
         </View>
       </View>
     </Card>

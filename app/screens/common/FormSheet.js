@@ -1,6 +1,6 @@
+import { BarNote, NEEDS_CONNECTION } from '../../components/common/BottomBar';
 import { Button } from '../../components/common/Button';
 import { Sheet } from '../../components/common/Sheet';
-import { Text } from '../../components/common/Text';
 import { useOnline } from '../../hooks/useOnline';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
@@ -20,11 +20,7 @@ export function FormSheet({ schema, defaults, action, onSend, children, ...sheet
 
   const footer = (
     <>
-      {!online && (
-        <Text variant="small" color="muted" centred>
-          You need a connection for this.
-        </Text>
-      )}
+      <BarNote note={!online && NEEDS_CONNECTION} />
       <Button {...action} busy={isSubmitting} disabled={!online} onPress={submit(send)} />
     </>
   );

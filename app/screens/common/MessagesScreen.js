@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConversationCard } from '../../components/chat/ConversationCard';
 import { latestLine, matchingLine } from '../../components/chat/lines';
-import { Button } from '../../components/common/Button';
 import { QueryList } from '../../components/common/QueryList';
 import { SearchField } from '../../components/common/SearchField';
 import { SectionTitle } from '../../components/common/SectionTitle';
+import { ShowMore } from '../../components/common/ShowMore';
 import { ROUTES } from '../../constants/routes';
 import { useSession } from '../../context/session';
 import { useChatSearch, useConversations } from '../../hooks/chat';
@@ -65,14 +65,7 @@ function Results({ q, now, onOpen }) {
       {found.map((conversation) => (
         <Conversation key={conversation.id} conversation={conversation} now={now} onOpen={onOpen} />
       ))}
-      {conversations.hasNextPage && (
-        <Button
-          small
-          kind="plain"
-          title="Show more"
-          onPress={() => conversations.fetchNextPage()}
-        />
-      )}
+      <ShowMore query={conversations} />
       {messages.data?.items.length > 0 && <SectionTitle title="In messages" />}
     </>
   );

@@ -1,17 +1,16 @@
 import { canMoveOffer, offerAnswerForm, REASON_NOTE } from '@freelancer-client-work/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { BottomBar } from '../../components/common/BottomBar';
 import { Button } from '../../components/common/Button';
 import { useConfirm } from '../../components/common/useConfirm';
+import { YesOrNo } from '../../components/common/YesOrNo';
 import { otherParty } from '../../components/contracts/terms';
 import { TextField } from '../../components/form/TextField';
 import { ROUTES } from '../../constants/routes';
 import { useSession } from '../../context/session';
 import { useOfferMove } from '../../hooks/offers';
 import { useOnline } from '../../hooks/useOnline';
-import { layout } from '../../styles/layout';
 import { toast } from '../../utils/toast';
 import { FormSheet } from './FormSheet';
 import { MessageButton } from './MessageButton';
@@ -79,25 +78,18 @@ export function OfferBar({ offer, state }) {
         kind={state === 'sent' ? 'primary' : 'secondary'}
       />
       {can('accept') && (
-        <View style={layout.wrap}>
-          <Button
-            grow
-            kind="reject"
-            icon="close-circle-outline"
-            title="Decline"
-            disabled={!online || accept.isPending}
-            onPress={() => setDeclining(true)}
-          />
-          <Button
-            grow
-            kind="accept"
-            icon="checkmark-circle-outline"
-            title="Accept"
-            busy={accept.isPending}
-            disabled={!online}
-            onPress={() => accept.run(undefined, startContract)}
-          />
-        </View>
+        <YesOrNo
+          yes={{
+            busy: accept.isPending,
+            disabled: !online,
+            onPress: () => accept.run(undefined, startContract),
+          }}
+          no={{
+            title: 'Decline',
+            disabled: !online || accept.isPending,
+            onPress: () => setDeclining(true),
+          }}
+        />
       )}
       {can('withdraw') && (
         <Button

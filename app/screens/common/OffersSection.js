@@ -1,7 +1,7 @@
 import { offerState } from '@freelancer-client-work/rules';
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../components/common/Button';
 import { SectionTitle } from '../../components/common/SectionTitle';
+import { ShowMore } from '../../components/common/ShowMore';
 import { DealCard } from '../../components/contracts/DealCard';
 import { ROUTES } from '../../constants/routes';
 import { useSession } from '../../context/session';
@@ -36,14 +36,7 @@ export function OffersSection({ above }) {
           onPress={() => navigation.navigate(ROUTES.offer, { id: offer.id })}
         />
       ))}
-      {query.hasNextPage && (
-        <Button
-          kind="plain"
-          title="More offers"
-          busy={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <ShowMore query={query} />
       <SectionTitle title={above} />
     </>
   );

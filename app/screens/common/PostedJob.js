@@ -1,8 +1,6 @@
 import { matchingSkills, ROW_DESCRIPTION } from '@freelancer-client-work/rules';
-import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components/common/Banner';
-import { BottomBar } from '../../components/common/BottomBar';
-import { Button } from '../../components/common/Button';
+import { BottomBar, NEEDS_CONNECTION } from '../../components/common/BottomBar';
 import { Card } from '../../components/common/Card';
 import { NotLoaded } from '../../components/common/NotLoaded';
 import { PersonRow } from '../../components/common/PersonRow';
@@ -17,26 +15,28 @@ import { useMe } from '../../hooks/account';
 import { useHasProposalDraft } from '../../hooks/proposals';
 import { useOnline } from '../../hooks/useOnline';
 import { formatDate } from '../../utils/dates';
+import { LinkButton } from './LinkButton';
 
 function Actions({ job: { id, deal, barToProposing, partial } }) {
-  const navigation = useNavigation();
   const stranded = !useOnline() && partial;
   // A draft stays within reach after the job stops taking proposals.
   const onlyDraft = useHasProposalDraft(id) && Boolean(barToProposing);
   return (
-    <BottomBar note={stranded ? 'You need a connection for this.' : barToProposing}>
+    <BottomBar note={stranded ? NEEDS_CONNECTION : barToProposing}>
       {deal && (
-        <Button
+        <LinkButton
           kind="secondary"
           title={`View your ${deal.type}`}
-          onPress={() => navigation.navigate(ROUTES[deal.type], { id: deal.id })}
+          to={ROUTES[deal.type]}
+          params={{ id: deal.id }}
         />
       )}
-      <Button
+      <LinkButton
         title={onlyDraft ? 'View your draft' : 'Submit proposal'}
         icon="paper-plane-outline"
         disabled={partial || (Boolean(barToProposing) && !onlyDraft)}
-        onPress={() => navigation.navigate(ROUTES.proposalForm, { jobId: id })}
+        to={ROUTES.proposalForm}
+        params={{ jobId: id }}
       />
     </BottomBar>
   );

@@ -1,6 +1,6 @@
 import { canMoveProposal } from '@freelancer-client-work/rules';
 import { View } from 'react-native';
-import { BottomBar } from '../../components/common/BottomBar';
+import { BottomBar, NEEDS_CONNECTION } from '../../components/common/BottomBar';
 import { Button } from '../../components/common/Button';
 import { useConfirm } from '../../components/common/useConfirm';
 import { ROUTES } from '../../constants/routes';
@@ -73,7 +73,7 @@ export function ProposalBar({ proposal }) {
   if (!hasRow && !next) return null;
 
   return (
-    <BottomBar note={!online && hasRow && 'You need a connection for this.'}>
+    <BottomBar note={!online && hasRow && NEEDS_CONNECTION}>
       {hasRow && (
         <View style={layout.wrap}>
           {moves.map((move) => (

@@ -1,4 +1,4 @@
-import { BottomBar } from '../../components/common/BottomBar';
+import { BottomBar, NEEDS_CONNECTION } from '../../components/common/BottomBar';
 import { Button } from '../../components/common/Button';
 import { useOnline } from '../../hooks/useOnline';
 
@@ -6,7 +6,7 @@ import { useOnline } from '../../hooks/useOnline';
 export function SubmitBar({ children, ...button }) {
   const online = useOnline();
   return (
-    <BottomBar note={!online && 'You need a connection for this.'}>
+    <BottomBar note={!online && NEEDS_CONNECTION}>
       {children}
       <Button {...button} disabled={!online || button.disabled} />
     </BottomBar>

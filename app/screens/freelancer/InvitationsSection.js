@@ -5,6 +5,7 @@ import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { LinkRow } from '../../components/common/LinkRow';
 import { SectionTitle } from '../../components/common/SectionTitle';
+import { ShowMore } from '../../components/common/ShowMore';
 import { InvitationCard } from '../../components/invitations/InvitationCard';
 import { ROUTES } from '../../constants/routes';
 import { useMe } from '../../hooks/account';
@@ -58,14 +59,15 @@ export function InvitationsSection() {
           onPress={() => open(invitation)}
         />
       ))}
-      {(folded > 0 || query.hasNextPage) && (
+      {folded > 0 ? (
         <Button
           small
           kind="secondary"
           title={query.hasNextPage ? 'Show more' : `Show ${folded} more`}
-          busy={query.isFetchingNextPage}
-          onPress={() => (unfolded ? query.fetchNextPage() : setUnfolded(true))}
+          onPress={() => setUnfolded(true)}
         />
+      ) : (
+        <ShowMore query={query} />
       )}
     </>
   );

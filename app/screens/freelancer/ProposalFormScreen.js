@@ -1,7 +1,7 @@
 import { COVER_LETTER, formatPrice } from '@freelancer-client-work/rules';
 import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Card';
-import { NotLoaded } from '../../components/common/NotLoaded';
+import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { AttachmentField } from '../../components/files/AttachmentField';
 import { AmountField } from '../../components/form/AmountField';
@@ -82,13 +82,7 @@ function ProposalForm({ job, bar, navigation }) {
 export function ProposalFormScreen({ route, navigation }) {
   const query = useJob(route.params.jobId);
   const { data: job, error } = query;
-  if (!job) {
-    return (
-      <Screen>
-        <NotLoaded query={query} />
-      </Screen>
-    );
-  }
+  if (!job) return <QueryScreen query={query} />;
   // Even if the job is deleted meanwhile, the form stays, so that its text can be copied.
   const bar = error?.status === 404 ? 'This job has been deleted.' : job.barToProposing;
   return <ProposalForm job={job} bar={bar} navigation={navigation} />;

@@ -1,15 +1,13 @@
 import { canMoveInvitation } from '@freelancer-client-work/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { BottomBar } from '../../../components/common/BottomBar';
-import { Button } from '../../../components/common/Button';
+import { YesOrNo } from '../../../components/common/YesOrNo';
 import { ROUTES } from '../../../constants/routes';
 import { useAcceptInvitation } from '../../../hooks/invitations';
 import { useJob } from '../../../hooks/jobs';
 import { useHasProposalDraft } from '../../../hooks/proposals';
 import { useOnline } from '../../../hooks/useOnline';
-import { layout } from '../../../styles/layout';
 import { LinkButton } from '../LinkButton';
 import { MessageButton } from '../MessageButton';
 import { RejectSheet } from './RejectSheet';
@@ -26,23 +24,16 @@ function Answers({ invitation, state }) {
   const openForm = () => navigation.navigate(ROUTES.proposalForm, { jobId });
   const accept = () => accepting.run(id, () => navigation.isFocused() && openForm());
   const yes = canMoveInvitation('accept', 'freelancer', state)
-    ? { title: 'Accept', icon: 'checkmark-circle-outline', disabled: !online, onPress: accept }
-    : { title: 'Finish proposal', onPress: openForm };
+    ? { disabled: !online, onPress: accept }
+    : { title: 'Finish proposal', icon: null, onPress: openForm };
 
   return (
     <BottomBar note={!online && 'You need a connection to answer.'}>
       <MessageButton kind="primary" title="Ask a question" userId={clientId} jobId={jobId} />
-      <View style={layout.wrap}>
-        <Button
-          grow
-          kind="reject"
-          title="Reject"
-          icon="close-circle-outline"
-          disabled={!online}
-          onPress={() => setRejecting(true)}
-        />
-        <Button grow kind="accept" busy={accepting.isPending} {...yes} />
-      </View>
+      <YesOrNo
+        yes={{ ...yes, busy: accepting.isPending }}
+        no={{ title: 'Reject', disabled: !online, onPress: () => setRejecting(true) }}
+      />
       <RejectSheet
         invitation={invitation}
         visible={rejecting}

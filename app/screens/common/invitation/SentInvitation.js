@@ -1,7 +1,7 @@
 import { invitationState } from '@freelancer-client-work/rules';
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../../components/common/Banner';
-import { BottomBar } from '../../../components/common/BottomBar';
+import { BottomBar, NEEDS_CONNECTION } from '../../../components/common/BottomBar';
 import { Card } from '../../../components/common/Card';
 import { LinkRow } from '../../../components/common/LinkRow';
 import { LongText } from '../../../components/common/LongText';
@@ -33,7 +33,7 @@ export function SentInvitation({ invitation }) {
     navigation.isFocused() && navigation.replace(ROUTES.invitation, { id });
 
   const footer = reachable && (
-    <BottomBar note={!online && 'You need a connection for this.'}>
+    <BottomBar note={!online && NEEDS_CONNECTION}>
       <MessageButton userId={freelancer.id} jobId={jobId} />
       <ClientMove invitation={invitation} state={state} onInvited={showNew} />
     </BottomBar>
