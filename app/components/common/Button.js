@@ -16,7 +16,10 @@ const KINDS = {
   disabled: { color: 'muted', backgroundColor: colors.border },
 };
 
-/** `label` names it for screen readers where `title` alone is not enough. `grow` shares a wrapping row. */
+/**
+ * `label` names it for screen readers where `title` alone is not enough. `grow` shares a wrapping
+ * row, and `flush` lines a plain button's words up with the edge beside it.
+ */
 export function Button({
   title,
   icon,
@@ -25,6 +28,7 @@ export function Button({
   disabled,
   small,
   grow,
+  flush,
   style,
   ...props
 }) {
@@ -39,6 +43,7 @@ export function Button({
       style={[
         styles.button,
         small && styles.small,
+        flush && styles.flush,
         grow && styles.grow,
         { backgroundColor },
         style,
@@ -69,6 +74,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   small: { minHeight: size.touch, paddingHorizontal: space.md },
+  flush: { paddingHorizontal: 0 },
   grow: { flexGrow: 1, flexShrink: 1 },
   gradient: { position: 'absolute', inset: 0, borderRadius: radius.control },
 });

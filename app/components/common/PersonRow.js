@@ -10,7 +10,7 @@ export function PersonRow({ name, detail, children }) {
     <View style={[layout.wrap, layout.wideRow]}>
       <Avatar name={name} />
       <View style={useRoomyText()}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2}>
           {name}
         </Text>
         {Boolean(detail) && (

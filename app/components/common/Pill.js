@@ -32,7 +32,7 @@ export function PillRow(props) {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: space.xs },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -44,7 +44,7 @@ function Panel({ visible, title, subtitle, footer, onClose, children }) {
               aria-level={2}
               variant="title"
               numberOfLines={2}
-              style={layout.fill}
+              style={[layout.fill, styles.title]}
             >
               {title}
             </Text>
@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.border,
   },
+  title: { marginVertical: space.sm },
   content: { gap: space.md, paddingHorizontal: space.lg },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.lg },
 });

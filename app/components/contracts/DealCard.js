@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
+import { useRoomyText } from '../../styles/useRoomyText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { PersonRow } from '../common/PersonRow';
@@ -10,8 +11,8 @@ import { otherParty, priceOf } from './terms';
 export function DealCard({ deal, role, status, detail, onPress }) {
   return (
     <Card onPress={onPress}>
-      <View style={layout.row}>
-        <Text variant="heading" numberOfLines={2} style={layout.fill}>
+      <View style={layout.titleRow}>
+        <Text variant="heading" numberOfLines={2} style={useRoomyText()}>
           {deal.job.title}
         </Text>
         <Badge {...status} />

@@ -1,4 +1,3 @@
-import { BUDGET_TYPES, formatPrice } from '@freelancer-client-work/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
@@ -8,6 +7,7 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Tap } from '../common/Tap';
 import { Text } from '../common/Text';
+import { priceAndType } from '../jobs/wording';
 
 function Option({ job, on, onPress }) {
   const bar = job.barToInviting;
@@ -30,7 +30,7 @@ function Option({ job, on, onPress }) {
           {job.title}
         </Text>
         <Text variant="small" color="muted">
-          {bar ?? `${formatPrice(job.budget, job)} · ${BUDGET_TYPES[job.budgetType]}`}
+          {bar ?? priceAndType(job)}
         </Text>
       </View>
     </Tap>

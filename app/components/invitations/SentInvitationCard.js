@@ -2,6 +2,7 @@ import { formatPrice } from '@freelancer-client-work/rules';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { colors, radius, space } from '../../styles/tokens';
+import { useRoomyText } from '../../styles/useRoomyText';
 import { timeAgo } from '../../utils/dates';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
@@ -27,6 +28,7 @@ export function SentInvitationCard({ invitation, now, onPress, children }) {
   const { freelancer, job, amount, createdAt } = invitation;
   const stage = stageOf(invitation, 'client', now);
   const detail = [timeAgo(createdAt, now), amount && `Offered ${formatPrice(amount, job)}`];
+  const roomy = useRoomyText();
   const rejected = stage === 'rejected';
   return (
     <Card>
@@ -40,8 +42,8 @@ export function SentInvitationCard({ invitation, now, onPress, children }) {
       {rejected ? (
         children
       ) : (
-        <View style={layout.wideRow}>
-          <Text variant="small" color="secondary" style={layout.fill}>
+        <View style={layout.wrap}>
+          <Text variant="small" color="secondary" style={roomy}>
             {bannerOf(invitation, 'client', now).text}
           </Text>
           {children}

@@ -3,7 +3,7 @@ import { timeAgo } from '../../utils/dates';
 import { useNow } from '../../utils/useNow';
 import { Badge } from '../common/Badge';
 import { Hero } from '../common/Hero';
-import { JOB_BADGES } from './status';
+import { JOB_BADGES } from './wording';
 
 /** `facts` replace the usual three. */
 export function JobHero({ job, facts }) {

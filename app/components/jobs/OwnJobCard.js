@@ -1,14 +1,14 @@
-import { BUDGET_TYPES, formatPrice, plural } from '@freelancer-client-work/rules';
+import { plural } from '@freelancer-client-work/rules';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
-import { colors, size, space } from '../../styles/tokens';
+import { size, space } from '../../styles/tokens';
+import { useRoomyText } from '../../styles/useRoomyText';
 import { timeAgo } from '../../utils/dates';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
-import { IconTile } from '../common/IconTile';
 import { Text } from '../common/Text';
-import { JOB_BADGES } from './status';
+import { JOB_BADGES, priceAndType } from './wording';
 
 function Tally({ icon, text, strong }) {
   const color = strong ? 'action' : 'muted';
@@ -25,44 +25,29 @@ function Tally({ icon, text, strong }) {
 export function OwnJobCard({ job, now, onPress }) {
   return (
     <Card onPress={onPress}>
-      <View style={styles.top}>
-        <IconTile icon="briefcase-outline" />
-        <View style={layout.fill}>
-          <Text variant="heading" numberOfLines={3}>
+      <View style={layout.tight}>
+        <View style={layout.titleRow}>
+          <Text variant="heading" numberOfLines={3} style={useRoomyText()}>
             {job.title}
           </Text>
-          <Text variant="small" color="muted">
-            {formatPrice(job.budget, job)} · {BUDGET_TYPES[job.budgetType]} ·{' '}
-            {timeAgo(job.createdAt, now)}
-          </Text>
+          <Badge {...JOB_BADGES[job.status]} />
         </View>
+        <Text variant="small" color="muted">
+          {`${priceAndType(job)} · ${timeAgo(job.createdAt, now)}`}
+        </Text>
       </View>
-      <View style={styles.tallies}>
+      <View style={[layout.wrap, layout.wideRow, layout.divided]}>
         <Tally
           icon="document-text-outline"
           text={plural(job.proposalCount, 'proposal')}
           strong={job.proposalCount > 0}
         />
         <Tally icon="mail-outline" text={plural(job.invitationCount, 'invitation')} />
-        <View style={styles.status}>
-          <Badge {...JOB_BADGES[job.status]} />
-        </View>
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  tallies: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: space.md,
-    paddingTop: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-  status: { marginLeft: 'auto' },
   tally: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -1,4 +1,4 @@
-import { BUDGET_TYPES, excerpt, formatPrice } from '@freelancer-client-work/rules';
+import { excerpt } from '@freelancer-client-work/rules';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { colors, space } from '../../styles/tokens';
@@ -6,17 +6,17 @@ import { Card } from '../common/Card';
 import { LinkRow } from '../common/LinkRow';
 import { LongText } from '../common/LongText';
 import { Text } from '../common/Text';
+import { priceAndType } from '../jobs/wording';
 
 /** What a proposal answers, kept in view above its form: the job, and the client's message if invited. */
 export function ProposalBrief({ job, onOpen }) {
   const { invitation, client } = job;
-  const price = formatPrice(invitation?.amount ?? job.budget, job);
   return (
     <Card>
       <LinkRow
         icon={invitation ? 'mail-open-outline' : 'briefcase-outline'}
         title={excerpt(job.title, 60)}
-        detail={`${price} · ${BUDGET_TYPES[job.budgetType]}`}
+        detail={priceAndType(job, invitation?.amount)}
         onPress={onOpen}
       />
       <View style={[layout.tight, styles.quote]}>

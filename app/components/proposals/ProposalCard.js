@@ -1,5 +1,6 @@
 import { excerpt, matchingSkills } from '@freelancer-client-work/rules';
 import { View } from 'react-native';
+import { layout } from '../../styles/layout';
 import { timeAgo } from '../../utils/dates';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -32,10 +33,12 @@ export function ReceivedProposalCard({ proposal, now, onPress }) {
   return (
     <Card onPress={onPress}>
       <PersonRow name={freelancer.displayName} detail={freelancer.title}>
-        {attachment && <Icon name="attach" color="muted" />}
-        <Text variant="caption" color="muted">
-          {timeAgo(createdAt, now)}
-        </Text>
+        <View style={layout.row}>
+          {attachment && <Icon name="attach" color="muted" />}
+          <Text variant="caption" color="muted">
+            {timeAgo(createdAt, now)}
+          </Text>
+        </View>
       </PersonRow>
       <SkillChips skills={matching} matching={matching} most={4} />
       <Text color="secondary" numberOfLines={3}>

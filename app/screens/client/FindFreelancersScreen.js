@@ -37,6 +37,7 @@ export function FindFreelancersScreen({ route, navigation }) {
         {invitationCount > 0 && (
           <Button
             small
+            flush
             kind="plain"
             title={`Invited (${invitationCount})`}
             onPress={() => navigation.navigate(ROUTES.invited, { jobId })}

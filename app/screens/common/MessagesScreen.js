@@ -116,5 +116,5 @@ export function MessagesScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: space.lg, marginVertical: space.xs },
+  search: { marginHorizontal: space.lg, marginTop: space.sm, marginBottom: space.xs },
 });

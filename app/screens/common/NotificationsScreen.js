@@ -43,6 +43,7 @@ export function NotificationsScreen({ navigation }) {
     <SectionTitle title={unreadCount ? `${unreadCount} unread` : 'All caught up'}>
       <Button
         small
+        flush
         kind="plain"
         icon="checkmark-done"
         title="Mark all read"

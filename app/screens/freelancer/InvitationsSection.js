@@ -48,7 +48,7 @@ export function InvitationsSection() {
   return (
     <>
       <SectionTitle title="Invitations">
-        {hasPast && <Button small kind="plain" title="Past invitations" {...past} />}
+        {hasPast && <Button small flush kind="plain" title="Past invitations" {...past} />}
       </SectionTitle>
       {shown.map((invitation) => (
         <InvitationCard

@@ -63,7 +63,14 @@ function TakeUpTerms({ invitation, onInvited, ...look }) {
 export function ClientMove({ invitation, state, onInvited, small }) {
   const { jobId, freelancerId, proposalId, canInviteAgain } = invitation;
   if (canMoveInvitation('withdraw', 'client', state)) {
-    return <Withdraw invitation={invitation} small={small} kind={small ? 'plain' : 'reject'} />;
+    return (
+      <Withdraw
+        invitation={invitation}
+        small={small}
+        flush={small}
+        kind={small ? 'plain' : 'reject'}
+      />
+    );
   }
   if (canInviteAgain && namesTerms(invitation)) {
     return <TakeUpTerms invitation={invitation} small={small} onInvited={onInvited} />;
