@@ -98,7 +98,7 @@ test('the total follows milestones that are added, edited and deleted', async ({
   await phone.within('Usage guide').sees('No due date');
 
   await phone.within(SECOND).tap('Delete');
-  await phone.dialog().getByRole('button', { name: 'Delete' }).click();
+  await phone.dialog().getByRole('button', { name: 'Delete milestone' }).click();
   await phone.sees('$175.50');
   await phone.tap('Add milestone');
   await expect(phone.field('Title')).toHaveValue('');
@@ -146,7 +146,7 @@ test('offline, a contract can be read and no payment is queued', async ({ open, 
   await phone.sees('Logo redesign');
   await phone.setOffline(true);
   await phone.tap(/Logo redesign/);
-  await phone.sees('Payments and changes need a connection');
+  await phone.sees('You need a connection to make changes');
   for (const name of ['Fund', 'Edit', 'Delete', 'Add milestone', 'End contract'])
     await expect(phone.button(name).first()).toBeDisabled();
   await phone.inspect('contract-offline');

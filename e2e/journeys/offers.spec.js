@@ -101,8 +101,8 @@ test('a declined offer shows its reason, and the next one can be withdrawn', asy
   await ama.tap('Back');
   await ama.tap(/New offer.*\$52\.50\/hr/);
 
-  await dan.tap('Withdraw offer');
   await dan.tap('Withdraw');
+  await dan.tap('Withdraw offer');
   await ama.sees('Offer withdrawn');
   await expect(ama.button('Accept')).toHaveCount(0);
 });
@@ -139,8 +139,8 @@ test('a half-written offer outlasts a restart, as its rows were left', async ({ 
   await expect(phone.field('Title')).toHaveValue('Final files');
   await phone.tap('Send offer');
   await phone.sees('Offer sent');
-  await phone.tap('Withdraw offer');
   await phone.tap('Withdraw');
+  await phone.tap('Withdraw offer');
   await phone.tap('Send a new offer');
   await expect(phone.field('Title')).toHaveValue('');
 });
@@ -180,7 +180,7 @@ test('offline, an offer can be read and typed but not sent or answered', async (
   await ama.sees('New offer');
   await ama.setOffline(true);
   await ama.tap(/New offer/);
-  await ama.sees('Offers need a connection');
+  await ama.sees('You need a connection');
   await expect(ama.button('Accept')).toBeDisabled();
   await expect(ama.button('Decline')).toBeDisabled();
   await ama.inspect('offer-offline');

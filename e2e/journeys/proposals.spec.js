@@ -23,7 +23,7 @@ test('Acceptance check 4: a proposal with a 60-character letter is submitted, an
   await ama.tap('Submit proposal');
 
   await ama.fill({ 'Cover letter': '🎨 Too short' });
-  await ama.sees('39 more needed');
+  await ama.sees('39 more characters');
   await ama.tap('Send proposal');
   await expect(ama.alert('needs at least 50 characters')).toBeVisible();
   await ama.inspect('proposal-form-error');

@@ -1,16 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
-import { colors, radius, size, space } from '../../styles/tokens';
+import { colors, radius, size, space, tones } from '../../styles/tokens';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** `action` is the props of its one button. */
-export function EmptyState({ icon, title, text, action }) {
+const CALM = { color: colors.brand, tint: colors.actionTint };
+
+/** `action` is the props of its one button. A `tone` sets a failure apart from an empty list. */
+export function EmptyState({ icon, tone, title, text, action }) {
+  const { color, tint } = tones[tone] ?? CALM;
   return (
     <View style={styles.state}>
-      <View style={[styles.circle, layout.centred]}>
-        <Icon name={icon} size={size.iconHuge} color="brand" />
+      <View style={[styles.circle, layout.centred, { backgroundColor: tint }]}>
+        <Icon name={icon} size={size.iconHuge} color={color} />
       </View>
       <Text variant="title" centred>
         {title}
@@ -37,7 +40,6 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     marginBottom: space.sm,
     borderRadius: radius.round,
-    backgroundColor: colors.actionTint,
   },
   action: { marginTop: space.md, paddingHorizontal: space.xl },
 });

@@ -20,6 +20,7 @@ export class ErrorBoundary extends Component {
       <View style={[layout.fill, layout.centred]}>
         <EmptyState
           icon="alert-circle-outline"
+          tone="danger"
           title="Something went wrong"
           text="Your drafts and unsent messages are safe."
           action={{ title: 'Try again', onPress: () => this.setState({ failed: false }) }}

@@ -1,4 +1,4 @@
-import { formatCount, textLength } from '@freelancer-client-work/rules';
+import { formatCount, plural, textLength } from '@freelancer-client-work/rules';
 import { useController } from 'react-hook-form';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -10,7 +10,9 @@ function Counter({ text, min = 0, max }) {
   const missing = min - length;
   return (
     <Text variant="small" color={length > max ? 'dangerDeep' : 'muted'}>
-      {missing > 0 ? `${missing} more needed` : `${formatCount(length)} / ${formatCount(max)}`}
+      {missing > 0
+        ? plural(missing, 'more character')
+        : `${formatCount(length)} / ${formatCount(max)}`}
     </Text>
   );
 }

@@ -6,7 +6,7 @@ export function offerBanner(state, role, { client, freelancer, reason, expiresAt
   const banners = {
     sent: {
       tone: 'pending',
-      icon: 'time-outline',
+      icon: 'time',
       ...(role === 'client'
         ? { title: 'Offer sent', text: `${freelancer.displayName} has until ${until} to answer.` }
         : {
@@ -16,25 +16,25 @@ export function offerBanner(state, role, { client, freelancer, reason, expiresAt
     },
     accepted: {
       tone: 'success',
-      icon: 'checkmark-circle-outline',
+      icon: 'checkmark-circle',
       title: 'Offer accepted',
       text: 'The work goes on in its contract.',
     },
     declined: {
       tone: 'danger',
-      icon: 'close-circle-outline',
+      icon: 'close-circle',
       title: 'Offer declined',
       text: reason ? `“${reason}”` : 'No reason was given.',
     },
     withdrawn: {
       tone: 'neutral',
-      icon: 'arrow-undo-outline',
+      icon: 'arrow-undo',
       title: 'Offer withdrawn',
       text: 'It can no longer be accepted.',
     },
     expired: {
       tone: 'neutral',
-      icon: 'hourglass-outline',
+      icon: 'hourglass',
       title: 'Offer expired',
       text: `It had no answer by ${until}.`,
     },

@@ -23,6 +23,11 @@ import { toast } from '../../utils/toast';
 import { SubmitBar } from '../common/SubmitBar';
 import { useLeaveGuard } from '../common/useLeaveGuard';
 
+const whyNoJob = (jobs) =>
+  jobs.every(({ barToInviting }) => barToInviting)
+    ? "They can't be invited to any of your open jobs."
+    : 'Choose another job.';
+
 function InviteForm({ freelancer, jobs, jobId }) {
   const navigation = useNavigation();
   const inviting = useInvite();
@@ -67,7 +72,13 @@ function InviteForm({ freelancer, jobs, jobId }) {
   return (
     <Screen
       footer={
-        <SubmitBar title="Send invitation" disabled={!job} busy={isSubmitting} onPress={send} />
+        <SubmitBar
+          title="Send invitation"
+          note={!job && whyNoJob(jobs)}
+          disabled={!job}
+          busy={isSubmitting}
+          onPress={send}
+        />
       }
     >
       <Card>

@@ -7,17 +7,31 @@ import { useContracts } from '../../hooks/contracts';
 import { OffersSection } from './OffersSection';
 
 const HOW_TO_START = {
-  client: 'Hire someone from the proposals on your job. The contract starts when they accept.',
-  freelancer: "A contract starts when you accept a client's offer.",
+  client: {
+    text: 'Hire someone from the proposals on your job. The contract starts when they accept.',
+    title: 'Go to my jobs',
+    tab: ROUTES.myJobs,
+  },
+  freelancer: {
+    text: "A contract starts when you accept a client's offer.",
+    title: 'Find jobs',
+    tab: ROUTES.jobs,
+  },
 };
 
 export function ContractsScreen({ navigation }) {
   const { role } = useSession();
+  const { text, title, tab } = HOW_TO_START[role];
   return (
     <QueryList
       query={useContracts()}
       header={role === 'client' ? <OffersSection above="Your contracts" /> : undefined}
-      empty={{ icon: 'ribbon-outline', title: 'No contracts yet', text: HOW_TO_START[role] }}
+      empty={{
+        icon: 'ribbon-outline',
+        title: 'No contracts yet',
+        text,
+        action: { title, onPress: () => navigation.navigate(tab) },
+      }}
       renderItem={(contract) => (
         <DealCard
           deal={contract}

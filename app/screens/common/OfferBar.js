@@ -1,7 +1,7 @@
 import { canMoveOffer, offerAnswerForm, REASON_NOTE } from '@freelancer-client-work/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { BottomBar } from '../../components/common/BottomBar';
+import { BottomBar, NEEDS_CONNECTION } from '../../components/common/BottomBar';
 import { Button } from '../../components/common/Button';
 import { useConfirm } from '../../components/common/useConfirm';
 import { YesOrNo } from '../../components/common/YesOrNo';
@@ -64,18 +64,19 @@ export function OfferBar({ offer, state }) {
     const agreed = await confirm({
       title: 'Withdraw this offer?',
       text: `${offer.freelancer.displayName} will be told, and can no longer accept it.`,
-      action: 'Withdraw',
+      action: 'Withdraw offer',
+      cancel: 'Keep it',
       destructive: true,
     });
     if (agreed) withdraw.run();
   }
 
   return (
-    <BottomBar note={!online && state === 'sent' && 'Offers need a connection.'}>
+    <BottomBar note={!online && state === 'sent' && NEEDS_CONNECTION}>
       <MessageButton
         userId={otherParty(role, offer).id}
         jobId={jobId}
-        kind={state === 'sent' ? 'primary' : 'secondary'}
+        kind={can('accept') ? 'primary' : 'secondary'}
       />
       {can('accept') && (
         <YesOrNo
@@ -94,7 +95,7 @@ export function OfferBar({ offer, state }) {
       {can('withdraw') && (
         <Button
           kind="reject"
-          title="Withdraw offer"
+          title="Withdraw"
           busy={withdraw.isPending}
           disabled={!online}
           onPress={askToWithdraw}

@@ -19,6 +19,7 @@ const CLOSE = {
   title: 'Close this job?',
   text: "Its open invitations, proposals and offers will end, and it can't be reopened. Contracts carry on.",
   action: 'Close job',
+  cancel: 'Keep it',
   destructive: true,
 };
 
@@ -35,7 +36,7 @@ export function OwnJob({ job }) {
   }
 
   const footer = (
-    <BottomBar>
+    <BottomBar note={!online && open && 'You need a connection to close it.'}>
       {open && (
         <Button
           title="Invite freelancers"

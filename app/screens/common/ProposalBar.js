@@ -19,6 +19,7 @@ const MOVES = {
       title: 'Decline this proposal?',
       text: 'The freelancer will be told, and can apply again only if you invite them.',
       action: 'Decline proposal',
+      cancel: 'Keep it',
     },
   },
   withdraw: {
@@ -28,12 +29,13 @@ const MOVES = {
       title: 'Withdraw your proposal?',
       text: 'The client will be told. You can apply again while the job is open.',
       action: 'Withdraw proposal',
+      cancel: 'Keep it',
     },
   },
   shortlist: { title: 'Shortlist', kind: 'secondary' },
 };
 
-function Move({ move, id }) {
+function Move({ move, id, small }) {
   const { question, ...look } = MOVES[move];
   const { run, isPending } = useMoveProposal(move);
   const [confirm, dialog] = useConfirm();
@@ -44,7 +46,14 @@ function Move({ move, id }) {
 
   return (
     <>
-      <Button small grow disabled={!useOnline()} busy={isPending} onPress={press} {...look} />
+      <Button
+        small={small}
+        grow
+        disabled={!useOnline()}
+        busy={isPending}
+        onPress={press}
+        {...look}
+      />
       {dialog}
     </>
   );
@@ -70,6 +79,7 @@ export function ProposalBar({ proposal }) {
   const other = role === 'client' ? freelancer : client;
   const next = nextStep(proposal, role);
   const hasRow = canMessage || moves.length > 0;
+  const crowded = moves.length > 1;
   if (!hasRow && !next) return null;
 
   return (
@@ -77,9 +87,16 @@ export function ProposalBar({ proposal }) {
       {hasRow && (
         <View style={layout.wrap}>
           {moves.map((move) => (
-            <Move key={move} move={move} id={id} />
+            <Move key={move} move={move} id={id} small={crowded} />
           ))}
-          {canMessage && <MessageButton small grow icon={null} userId={other.id} jobId={jobId} />}
+          {canMessage && (
+            <MessageButton
+              grow
+              {...(crowded && { small: true, icon: null })}
+              userId={other.id}
+              jobId={jobId}
+            />
+          )}
         </View>
       )}
       {next && <LinkButton {...next} />}

@@ -23,7 +23,7 @@ export function Contract({ id }) {
       {(contract) => {
         const active = contract.status === 'active';
         const footer = !contract.partyDeleted && (
-          <BottomBar note={!online && active && 'Payments and changes need a connection.'}>
+          <BottomBar note={!online && active && 'You need a connection to make changes.'}>
             <MessageButton userId={otherParty(role, contract).id} jobId={contract.jobId} />
           </BottomBar>
         );

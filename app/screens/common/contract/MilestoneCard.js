@@ -56,7 +56,8 @@ export function MilestoneCard({ milestone, contract, onOpen }) {
     const agreed = await confirm({
       title: `Delete “${title}”?`,
       text: `The contract's total goes down, and ${contract.freelancer.displayName} is told.`,
-      action: 'Delete',
+      action: 'Delete milestone',
+      cancel: 'Keep it',
       destructive: true,
     });
     if (agreed) remove.run();
