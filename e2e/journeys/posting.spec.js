@@ -35,7 +35,7 @@ test('Acceptance check 2: a short title gets an error, and a valid job is listed
 
   await phone.fill({ Title: JOB.title });
   await phone.tap('Post job');
-  await expect(phone.button(/Logo redesign.*\$1,200\.50.*Open/)).toBeVisible();
+  await expect(phone.button(/Logo redesign.*Open.*\$1,200\.50/)).toBeVisible();
   const { items } = await client.get('/me/jobs');
   expect(items).toMatchObject([{ skills: ['Illustrator', 'Branding'], singleHire: true }]);
 
