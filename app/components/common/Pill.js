@@ -27,12 +27,12 @@ export function Pill({ title, on, icon, endIcon, role = 'button', ...props }) {
 }
 
 /** Their touch targets already keep rows of pills apart. */
-export function PillRow({ style, ...props }) {
-  return <View style={[styles.row, style]} {...props} />;
+export function PillRow(props) {
+  return <View style={styles.row} {...props} />;
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: space.xs },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { formatCount, textLength } from '@freelancer-client-work/rules';
+import { formatCount, plural, textLength } from '@freelancer-client-work/rules';
 import { useController } from 'react-hook-form';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -10,13 +10,15 @@ function Counter({ text, min = 0, max }) {
   const missing = min - length;
   return (
     <Text variant="small" color={length > max ? 'dangerDeep' : 'muted'}>
-      {missing > 0 ? `${missing} more needed` : `${formatCount(length)} / ${formatCount(max)}`}
+      {missing > 0
+        ? plural(missing, 'more character')
+        : `${formatCount(length)} / ${formatCount(max)}`}
     </Text>
   );
 }
 
 /** A form's text field. `counted` is its `{ min, max }` from `rules`, and `lines` makes it tall. */
-export function TextField({ control, name, label, hint, icon, counted, style, ...props }) {
+export function TextField({ control, name, label, hint, icon, counted, ...props }) {
   const { field, fieldState } = useController({ control, name });
   const { value, onChange, onBlur, ref } = field;
   const text = value ?? '';
@@ -26,7 +28,6 @@ export function TextField({ control, name, label, hint, icon, counted, style, ..
       hint={hint}
       error={fieldState.error?.message}
       aside={counted && <Counter text={text} {...counted} />}
-      style={style}
     >
       <Input
         ref={ref}
