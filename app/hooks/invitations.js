@@ -6,7 +6,8 @@ import { useNow } from '../utils/useNow';
 import { useAction, useList, useRecord } from './queries';
 import { useOnline } from './useOnline';
 
-const LIVE = { status: 'live', limit: 50 };
+// The tab's badge counts these, up to 99.
+const LIVE = { status: 'live', limit: 100 };
 
 export const useInvitations = (params, options) =>
   useList('invitation', useSession().api.invitations.list, params, options);

@@ -1,5 +1,5 @@
 import { isRetryable, SECOND } from '@freelancer-client-work/rules';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 const PREFIX = 'query/';
 // Raise it when a response changes shape, so that what was saved before is not shown.
@@ -12,8 +12,13 @@ const SAVED_PAGES = 2;
 const SAVE_DELAY = SECOND / 4;
 const RETRY_EVERY = 15 * SECOND;
 
-export const createQueryClient = () =>
-  new QueryClient({
+const mayRecover = ({ state }) => state.fetchStatus === 'idle' && isRetryable(state.error?.code);
+
+export function createQueryClient() {
+  // Once the server answers again, one "Try again" brings back every part of the screen.
+  const onSuccess = () => void client.refetchQueries({ type: 'active', predicate: mayRecover });
+  const client = new QueryClient({
+    queryCache: new QueryCache({ onSuccess }),
     defaultOptions: {
       queries: {
         staleTime: 30 * SECOND,
@@ -27,6 +32,8 @@ export const createQueryClient = () =>
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  return client;
+}
 
 const firstPages = (data) =>
   data.pages

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { size, space } from '../../styles/tokens';
+import { useRoomyText } from '../../styles/useRoomyText';
 import { timeOrDay } from '../../utils/dates';
 import { Avatar } from '../common/Avatar';
 import { Badge } from '../common/Badge';
@@ -11,6 +12,7 @@ import { Text } from '../common/Text';
 /** A row of the Messages tab. `line` is `{ lead, alarming, before, match, text }`: one line of a message. */
 export function ConversationCard({ peer, job, time, now, line, unreadCount = 0, onPress }) {
   const { lead, alarming, before, match, text } = line;
+  const roomy = useRoomyText();
   const unread = unreadCount > 0;
   const variant = unread ? 'label' : 'body';
 
@@ -18,8 +20,8 @@ export function ConversationCard({ peer, job, time, now, line, unreadCount = 0, 
     <Card style={styles.card} onPress={onPress}>
       <Avatar name={peer.displayName} size={size.header} />
       <View style={[layout.fill, layout.tight]}>
-        <View style={layout.row}>
-          <Text variant="heading" numberOfLines={1} style={styles.words}>
+        <View style={[layout.wrap, styles.top]}>
+          <Text variant="heading" numberOfLines={1} style={[styles.words, roomy]}>
             {peer.displayName}
           </Text>
           <Text variant={unread ? 'tag' : 'caption'} color={unread ? 'action' : 'muted'}>
@@ -59,6 +61,7 @@ export function ConversationCard({ peer, job, time, now, line, unreadCount = 0, 
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
+  top: { rowGap: 0 },
   words: { flex: 1, textAlign: 'left' },
   job: { alignSelf: 'flex-start', paddingVertical: space.xxs },
 });

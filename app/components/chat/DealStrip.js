@@ -1,6 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { colors, size, space } from '../../styles/tokens';
+import { useRoomyText } from '../../styles/useRoomyText';
 import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
 import { Tap } from '../common/Tap';
@@ -27,6 +28,7 @@ const TONES = {
 
 /** The job that a conversation is about, and where the `deal` on it stands if there is one. */
 export function DealStrip({ job, deal, onOpen }) {
+  const roomy = useRoomyText();
   const standing = deal && `${DEALS[deal.type]} ${deal.status}`;
   return (
     <Tap
@@ -35,12 +37,12 @@ export function DealStrip({ job, deal, onOpen }) {
       onPress={() => onOpen(deal ?? { type: 'job', id: job.id })}
     >
       <Icon name="briefcase-outline" size={size.iconSmall} color="brand" />
-      <Text variant="label" color="brand" numberOfLines={1} style={layout.fill}>
-        {job.title}
-      </Text>
-      {deal && (
-        <Badge label={standing} tone={TONES[deal.status] ?? 'neutral'} style={styles.badge} />
-      )}
+      <View style={[layout.fill, layout.wrap, styles.words]}>
+        <Text variant="label" color="brand" numberOfLines={1} style={roomy}>
+          {job.title}
+        </Text>
+        {deal && <Badge label={standing} tone={TONES[deal.status] ?? 'neutral'} />}
+      </View>
       <Icon name="chevron-forward" size={size.iconSmall} color="inputEdge" />
     </Tap>
   );
@@ -53,5 +55,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  badge: { maxWidth: '55%' },
+  words: { rowGap: 0, paddingVertical: space.xs },
 });

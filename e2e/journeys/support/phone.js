@@ -1,7 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
-import axe from 'axe-core';
 
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 const TOUCH_TARGET = 44;
 const CONTROLS =
   'input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
@@ -44,7 +46,7 @@ export function phoneOn(page, area = page) {
 
     /** Checks that what is on screen is accessible. With SHOTS set to a folder, saves its picture. */
     async inspect(name) {
-      await page.evaluate(axe.source);
+      if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
       if (process.env.SHOTS)
         await page.screenshot({ path: join(process.env.SHOTS, `${name}.png`) });
       const { violations } = await page.evaluate(() =>
