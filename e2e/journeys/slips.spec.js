@@ -138,6 +138,25 @@ test('the offer form leads to the offer that is already waiting', async ({ marke
   await dan.sees('Offer sent');
 });
 
+test('one "Try again" brings back the invitations along with the jobs', async ({
+  market,
+  open,
+}) => {
+  const { freelancer } = await invited(market);
+  const ama = await open(freelancer, 'favicon.ico');
+  await ama.page.clock.install();
+  await ama.page.route(/\/(jobs|invitations)(\?|$)/, (route) => route.fulfill({ status: 503 }));
+  await ama.page.goto(`${market.url}/app/`);
+  await ama.sees("That didn't load");
+
+  // Time stops short of the app's own next attempt.
+  await ama.page.clock.pauseAt((await ama.page.evaluate(() => Date.now())) + 3 * SECOND);
+  await ama.page.unrouteAll();
+  const invitations = ama.page.waitForResponse(/\/invitations\?status=live/);
+  await ama.tap('Try again');
+  expect((await invitations).ok()).toBe(true);
+});
+
 test('invitations that failed to load appear by themselves', async ({ market, open }) => {
   const { freelancer } = await invited(market);
   const ama = await open(freelancer, 'favicon.ico');
