@@ -48,7 +48,9 @@ export function RootNavigator({ linkingFor, onReady }) {
           {STACKS[role].map(toScreen)}
         </Stack.Navigator>
       ) : (
-        <Stack.Navigator screenOptions={NO_HEADER}>{SIGN_IN_SCREENS.map(toScreen)}</Stack.Navigator>
+        <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guardScreen}>
+          {SIGN_IN_SCREENS.map(toScreen)}
+        </Stack.Navigator>
       )}
       {role && ready && <Alerts navigation={navigation} />}
     </NavigationContainer>

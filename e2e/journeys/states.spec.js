@@ -92,6 +92,21 @@ test('A link to something that is gone offers the way back', async ({ market, op
   await phone.sees('Find your next job');
 });
 
+// A screen that fills a phone passes with axe for a dialog, which it spares some of its rules.
+test('In a wide window, the page as a whole is accessible', async ({ market, open }) => {
+  const wide = { viewport: { width: 768, height: 1024 } };
+  const { freelancer, conversation } = await buildWorld(market);
+  const stranger = await open(null, '', wide);
+  await stranger.sees('Welcome back');
+  await stranger.inspect('wide-sign-in');
+  const phone = await open(freelancer, `messages/${conversation.id}`, wide);
+  await phone.sees('Contract active');
+  await phone.inspect('wide-conversation');
+  await phone.tap('Back');
+  await phone.sees('A fresh mark');
+  await phone.inspect('wide-jobs');
+});
+
 test('Back stays within reach while a toast slides in', async ({ market, open }) => {
   const { client, freelancer, invitation } = await invited(market);
   const phone = await open(client, 'profile/password', { reducedMotion: 'no-preference' });

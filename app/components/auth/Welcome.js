@@ -19,7 +19,7 @@ export function Welcome({ title, subtitle, other, children }) {
           <View style={styles.halo}>
             <Image source={LOGO} accessibilityLabel="Freelancer Client Work" style={styles.logo} />
           </View>
-          <Text role="heading" variant="display" centred>
+          <Text role="heading" aria-level={1} variant="display" centred>
             {title}
           </Text>
           <Text variant="large" color="secondary" centred>

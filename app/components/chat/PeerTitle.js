@@ -12,6 +12,7 @@ export function PeerTitle({ name, detail, typing }) {
       <View style={layout.fill}>
         <Text
           role="heading"
+          aria-level={1}
           variant="heading"
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}

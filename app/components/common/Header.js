@@ -8,7 +8,14 @@ import { Text } from './Text';
 
 export function HeaderTitle({ children }) {
   return (
-    <Text role="heading" variant="header" centred numberOfLines={1} maxFontSizeMultiplier={1.3}>
+    <Text
+      role="heading"
+      aria-level={1}
+      variant="header"
+      centred
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
+    >
       {children}
     </Text>
   );
