@@ -4,7 +4,6 @@ import { IconButton } from '../components/common/IconButton';
 import { ROUTES } from '../constants/routes';
 import { useInbox } from '../hooks/notifications';
 import { useOnline } from '../hooks/useOnline';
-import { peerHeader } from '../screens/common/conversation/peerHeader';
 
 function Bell({ navigation }) {
   const count = useInbox()?.unreadCount;
@@ -32,9 +31,4 @@ function AppHeader({ navigation, options, back }) {
   );
 }
 
-// A header shows before its screen does, so it cannot wait for the screen to set it.
-const OWN_HEADERS = { [ROUTES.conversation]: peerHeader };
-
-const header = (props) => <AppHeader {...props} />;
-
-export const withHeader = ({ route }) => ({ header, ...OWN_HEADERS[route.name]?.(route.params) });
+export const withHeader = { header: (props) => <AppHeader {...props} /> };

@@ -11,7 +11,7 @@ import { colors } from '../styles/tokens';
 import { Alerts } from './Alerts';
 import { withHeader } from './AppHeader';
 import { guardScreen } from './guardScreen';
-import { SIGN_IN_SCREENS, STACKS } from './screens';
+import { HEADERS, SIGN_IN_SCREENS, STACKS } from './screens';
 import { recordOf, returnToOpenScreens } from './stackRules';
 import { Tabs } from './Tabs';
 
@@ -21,7 +21,13 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 const NO_HEADER = { headerShown: false };
 
 const toScreen = ({ name, component, title }) => (
-  <Stack.Screen key={name} name={name} component={component} options={{ title }} getId={recordOf} />
+  <Stack.Screen
+    key={name}
+    name={name}
+    component={component}
+    options={(screen) => ({ title, ...HEADERS[name]?.(screen) })}
+    getId={recordOf}
+  />
 );
 
 export function RootNavigator({ linkingFor, onReady }) {

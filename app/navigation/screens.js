@@ -13,6 +13,7 @@ import { SendOfferScreen } from '../screens/client/SendOfferScreen';
 import { BlockedPeopleScreen } from '../screens/common/BlockedPeopleScreen';
 import { ContractDetailScreen } from '../screens/common/ContractDetailScreen';
 import { ContractsScreen } from '../screens/common/ContractsScreen';
+import { peerHeader } from '../screens/common/conversation/peerHeader';
 import { ConversationScreen } from '../screens/common/ConversationScreen';
 import { ConversationFilesScreen } from '../screens/common/ConversationFilesScreen';
 import { DeleteAccountScreen } from '../screens/common/DeleteAccountScreen';
@@ -23,7 +24,7 @@ import { MessagesScreen } from '../screens/common/MessagesScreen';
 import { MilestoneScreen } from '../screens/common/MilestoneScreen';
 import { MyProfileScreen } from '../screens/common/MyProfileScreen';
 import { NotificationSettingsScreen } from '../screens/common/NotificationSettingsScreen';
-import { NotificationsScreen } from '../screens/common/NotificationsScreen';
+import { notificationsHeader, NotificationsScreen } from '../screens/common/NotificationsScreen';
 import { OfferDetailScreen } from '../screens/common/OfferDetailScreen';
 import { PasswordScreen } from '../screens/common/PasswordScreen';
 import { ProposalDetailScreen } from '../screens/common/ProposalDetailScreen';
@@ -89,6 +90,12 @@ const CLIENT_SCREENS = [
   screen(ROUTES.invited, InvitedScreen, 'Invited', 'jobs/:jobId/invited'),
   screen(ROUTES.sendOffer, SendOfferScreen, 'Send Offer', 'jobs/:jobId/offer/:freelancerId'),
 ];
+
+/** Options for the headers that are more than a title. A header shows before its screen could set it. */
+export const HEADERS = {
+  [ROUTES.conversation]: peerHeader,
+  [ROUTES.notifications]: notificationsHeader,
+};
 
 export const TABS = {
   freelancer: [...FREELANCER_TABS, ...SHARED_TABS],

@@ -23,9 +23,10 @@ const MILESTONE_STATES = {
   released: { label: 'Released', tone: 'success' },
 };
 
-export function milestoneBadge({ status }) {
+export function milestoneBadge({ status }, contract) {
   const { label, tone } = MILESTONE_STATES[status];
-  return { label, tone };
+  // Once the contract has ended, nothing is waiting for funding.
+  return { label, tone: status === 'pending' && contract.status === 'ended' ? 'neutral' : tone };
 }
 
 /** What comes next for a milestone, if that needs saying. */

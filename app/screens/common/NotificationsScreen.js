@@ -1,4 +1,3 @@
-import { useLayoutEffect } from 'react';
 import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { QueryList } from '../../components/common/QueryList';
@@ -17,21 +16,22 @@ const EMPTY = {
   text: 'Invitations, answers, offers and messages will show up here.',
 };
 
+export const notificationsHeader = ({ navigation }) => ({
+  headerRight: () => (
+    <IconButton
+      icon="settings-outline"
+      label="Alert settings"
+      onPress={() => navigation.navigate(ROUTES.notificationSettings)}
+    />
+  ),
+});
+
 export function NotificationsScreen({ navigation }) {
   const query = useNotifications();
   const markRead = useMarkRead();
   const online = useOnline();
   const now = useNow();
   const unreadCount = query.data?.unreadCount;
-
-  useLayoutEffect(() => {
-    const openSettings = () => navigation.navigate(ROUTES.notificationSettings);
-    navigation.setOptions({
-      headerRight: () => (
-        <IconButton icon="settings-outline" label="Alert settings" onPress={openSettings} />
-      ),
-    });
-  }, [navigation]);
 
   function open(notification) {
     if (!notification.read) markRead.mutate([notification.id]);

@@ -66,7 +66,7 @@ export function MilestoneCard({ milestone, contract, onOpen }) {
   return (
     <Card role="group" aria-label={title}>
       <MilestoneTerms milestone={milestone} currency={currency}>
-        <Badge {...milestoneBadge(milestone)} />
+        <Badge {...milestoneBadge(milestone, contract)} />
       </MilestoneTerms>
       <Note milestone={milestone} />
       {hint && (

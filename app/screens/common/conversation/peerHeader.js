@@ -96,9 +96,9 @@ function LiveMenu({ id }) {
 }
 
 /** The screen's options: the other person, and the conversation's menu. */
-export const peerHeader = ({ id }) => ({
-  headerTitle: ({ children }) => <Title id={id} untilKnown={children} />,
-  headerRight: () => <LiveMenu id={id} />,
+export const peerHeader = ({ route }) => ({
+  headerTitle: ({ children }) => <Title id={route.params.id} untilKnown={children} />,
+  headerRight: () => <LiveMenu id={route.params.id} />,
   // A swipe on a message answers it, so on iOS only the edge goes back.
   fullScreenGestureEnabled: false,
 });
