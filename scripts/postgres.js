@@ -37,7 +37,8 @@ export async function startPostgres(bin) {
     '--locale=C',
   ]);
   const port = await freePort();
-  await tool('pg_ctl', ['-l', 'log', '-o', `-h 127.0.0.1 -p ${port} -k '' -N 300`, 'start']);
+  // `-F` skips syncing to disk, which only a power cut could tell.
+  await tool('pg_ctl', ['-l', 'log', '-o', `-h 127.0.0.1 -p ${port} -k '' -N 300 -F`, 'start']);
   return {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
     async stop() {

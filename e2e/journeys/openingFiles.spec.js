@@ -187,6 +187,10 @@ test('the Files page has images in a grid and documents in a list', async ({ mar
     [1, 2, 3, 4].map(async (n) => [`${n}.png`, await png(300 * n, 600)]),
   );
   await send(freelancer, Object.fromEntries(images));
+  await expect(daniel.button(/^Open image/)).toHaveCount(4);
+  await daniel.radio('Documents').click();
+  await daniel.sees('No documents yet');
+  await daniel.radio('Images').click();
   await send(client, {
     'Brand guidelines for print, web and packaging (final, approved).pdf': pdf(300_000),
     'Brief.doc': OLD_OFFICE,
@@ -200,6 +204,8 @@ test('the Files page has images in a grid and documents in a list', async ({ mar
   await daniel.inspect('files-page-images');
   await daniel.tap('Open image 3.png');
   await daniel.sees('2 of 4');
+  await freelancer.say('Like that one?');
+  await expect(daniel.dialog().getByText('Like that one?')).toBeInViewport({ ratio: 1 });
   await daniel.tap('Close image');
 
   await daniel.radio('Documents').click();

@@ -27,9 +27,9 @@ function MorePages({ failed, loading, onLoad }) {
 
 /**
  * The list of a `useList` query, with its loading, empty, error, offline and paging states.
- * `header` shows in all of them. `empty` is the props of an EmptyState.
+ * `header` shows in all of them. `empty` is the props of an EmptyState. `items` replaces the query's.
  */
-export function QueryList({ query, renderItem, header, empty, roomBelow = 0, ...props }) {
+export function QueryList({ query, items, renderItem, header, empty, roomBelow = 0, ...props }) {
   const [pulling, setPulling] = useState(false);
   const paddingBottom = space.lg + roomBelow + useSafeAreaInsets().bottom;
   // The query is a new object at each render, while its parts let the list stand still.
@@ -44,6 +44,7 @@ export function QueryList({ query, renderItem, header, empty, roomBelow = 0, ...
   // Offline, the last search's rows would pass for the answer to this one.
   const data = query.isPlaceholderData && isPaused ? undefined : query.data;
 
+  const rows = items ?? data?.items ?? NONE;
   const nothing = data ? empty && <EmptyState {...empty} /> : <NotLoaded query={query} />;
 
   async function pull() {
@@ -59,12 +60,12 @@ export function QueryList({ query, renderItem, header, empty, roomBelow = 0, ...
 
   return (
     <FlashList
-      data={data?.items ?? NONE}
+      data={rows}
       renderItem={({ item }) => renderItem(item)}
       keyExtractor={keyOf}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListEmptyComponent={data?.items.length > 0 ? null : nothing}
+      ListEmptyComponent={rows.length > 0 ? null : nothing}
       ListFooterComponent={
         <MorePages failed={isFetchNextPageError} loading={isFetchingNextPage} onLoad={loadMore} />
       }

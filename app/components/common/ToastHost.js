@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -48,11 +48,13 @@ const RENDERERS = { success: renderToast, error: renderToast, notice: renderToas
 
 /** Where toasts appear. A modal needs its own, and hands back a toast that outlasts it. */
 export function ToastHost() {
-  const { top } = useSafeAreaInsets();
+  const top = useSafeAreaInsets().top + size.header + space.xs;
+  // Not its parent's height, which in the image viewer is only the header's.
+  const height = useWindowDimensions().height - top;
   const motion = useReducedMotion() ? { animationConfig: NO_SLIDE } : null;
   useEffect(() => resumeToast, []);
   return (
-    <View style={[styles.stage, { top: top + size.header + space.xs }]}>
+    <View style={[styles.stage, { top, height }]}>
       <Toast config={RENDERERS} topOffset={space.xs} {...motion} />
     </View>
   );
@@ -64,7 +66,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: 0,
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },

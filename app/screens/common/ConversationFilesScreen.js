@@ -36,7 +36,8 @@ export function ConversationFilesScreen({ route }) {
   const query = useConversationFiles(route.params.id);
   const [chosen, setChosen] = useState(null);
 
-  const all = query.data?.items.map(({ attachment }) => attachment) ?? [];
+  // A message that was deleted while the page was being read has no file.
+  const all = query.data?.items.flatMap(({ attachment }) => attachment ?? []) ?? [];
   const images = all.filter(({ width }) => width);
   const documents = all.filter(({ width }) => !width);
   const tab = chosen ?? (images.length === 0 && documents.length > 0 ? 'Documents' : 'Images');
@@ -66,7 +67,7 @@ export function ConversationFilesScreen({ route }) {
     <FileHost files={files} getImages={() => images}>
       <QueryList
         query={query}
-        data={items}
+        items={items}
         header={tabs}
         renderItem={renderItem}
         getItemType={typeOf}

@@ -77,7 +77,7 @@ async function sendBatch(tx, jobId) {
 export async function sendJobAlerts(ctx, signal) {
   const queued = await ctx.db
     .selectFrom('jobAlerts')
-    .innerJoin('jobs', 'jobs.id', 'jobId')
+    .leftJoin('jobs', 'jobs.id', 'jobId')
     .select('jobId')
     .orderBy('jobs.n')
     .execute();
