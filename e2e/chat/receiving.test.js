@@ -76,6 +76,25 @@ test('far behind, the run starts again from the newest page, and pages back unbr
   assert.deepEqual(bubbles(screen), numbered(1, 400));
 });
 
+test('a long way back, pages come together, and one that is lost leaves no gap', async (t) => {
+  const { phone, screen } = await scene(t, numbered(1, 500));
+  await screen.loadOlder();
+  await screen.loadOlder();
+  assert.deepEqual(bubbles(screen), numbered(251, 500));
+
+  const answers = phone.gates.hold('answer messages');
+  const loading = screen.loadOlder();
+  await answers.caught(2);
+  answers.packets[0].lose();
+  answers.release();
+  await loading;
+  assert.ok(screen.timeline.get().pagingError);
+  assert.deepEqual(bubbles(screen), numbered(251, 500));
+
+  await screen.loadOlder();
+  assert.deepEqual(bubbles(screen), numbered(51, 500));
+});
+
 test('the server dies between commit and emit: the phone reconnects and finds it', async (t) => {
   const { peer, screen } = await scene(t, ['m1']);
   t.mock.method(market.ctx.publisher, 'emit', () => {});

@@ -4,6 +4,19 @@ import { oneAtATime } from './timing.js';
 
 const SHOWN_BEFORE_JUMP = 20;
 const KEPT_WHEN_CLOSED = 200;
+const MOST_AT_ONCE = 4 * LARGEST_PAGE;
+
+/**
+ * The pages to put above `run`. Each batch costs the list a few frames, so a reader who has come a
+ * long way gets as much again in one.
+ */
+function pagesBefore(run) {
+  const wanted = Math.min(run.length, firstSeq(run), MOST_AT_ONCE);
+  return Array.from({ length: Math.max(1, Math.floor(wanted / LARGEST_PAGE)) }, (_, i) => ({
+    before: firstSeq(run) - i * LARGEST_PAGE,
+    limit: LARGEST_PAGE,
+  }));
+}
 
 /**
  * What the phone knows of one conversation's entries:
@@ -107,10 +120,11 @@ export function createTimeline(env, conversationId, parts) {
     onChange();
   });
 
-  /** Fetches a page of history, and drops it if the run was replaced meanwhile. */
-  async function fetchHistory(params, place) {
+  /** Fetches adjoining pages of history, and drops them if the run was replaced meanwhile. */
+  async function fetchHistory(pages, place) {
     const { swaps } = state;
-    const { items } = await fetchPage(params);
+    const answers = await Promise.all(pages.map(fetchPage));
+    const items = answers.map((answer) => answer.items).reduce(extend);
     if (state.run && state.swaps === swaps) merge(items, () => place(items));
   }
 
@@ -135,14 +149,12 @@ export function createTimeline(env, conversationId, parts) {
       state.trusted = false;
     },
 
-    // Each page put above costs the list a frame, so they are few and large.
-    fetchOlder: () =>
-      fetchHistory({ before: firstSeq(state.past ?? state.run), limit: LARGEST_PAGE }, growHistory),
+    fetchOlder: () => fetchHistory(pagesBefore(state.past ?? state.run), growHistory),
 
-    fetchNewer: () => fetchHistory({ since: lastSeq(state.past) }, growHistory),
+    fetchNewer: () => fetchHistory([{ since: lastSeq(state.past) }], growHistory),
 
     fetchAround: (seq, isWanted) =>
-      fetchHistory({ since: Math.max(0, seq - 1 - SHOWN_BEFORE_JUMP) }, (items) => {
+      fetchHistory([{ since: Math.max(0, seq - 1 - SHOWN_BEFORE_JUMP) }], (items) => {
         if (isWanted() && items.length > 0) state.past = items;
       }),
 
