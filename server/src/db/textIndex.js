@@ -1,7 +1,26 @@
 import { sql } from 'kysely';
+import { prepared } from './prepared.js';
 import { documentTokens, queryTerms, tag } from './tokens.js';
 
+const DOCUMENT = { rowid: 'bigint', words: 'tsvector' };
+
 const tagTerm = (value) => ({ token: tag(value), whole: true });
+
+function addingTo(name) {
+  const insert = prepared((db, $, engine) =>
+    db
+      .insertInto(name)
+      .columns(Object.keys(DOCUMENT))
+      .expression(db.selectFrom(engine.rowsOf($.rows, DOCUMENT).as('document')).selectAll()),
+  );
+  return (tx, documents) => {
+    const rows = documents.map(({ n, text, tags = [] }) => ({
+      rowid: n,
+      words: tx.engine.textDocument([...documentTokens(text), ...tags.map(tag)]),
+    }));
+    return insert(tx, { rows: JSON.stringify(rows) });
+  };
+}
 
 /**
  * A full-text index whose `rowid` is the `n` of a record. A search starts from the index and
@@ -10,16 +29,8 @@ const tagTerm = (value) => ({ token: tag(value), whole: true });
  * search, one is enough.
  */
 export const textIndex = (name) => ({
-  add: ({ db, engine }, documents) =>
-    db
-      .insertInto(name)
-      .values(
-        documents.map(({ n, text, tags = [] }) => ({
-          rowid: n,
-          words: engine.textDocument([...documentTokens(text), ...tags.map(tag)]),
-        })),
-      )
-      .execute(),
+  /** `(tx, documents)`, where each is `{ n, text, tags }`. */
+  add: addingTo(name),
 
   /** `numbers` is a list or a subquery. */
   remove: ({ db }, numbers) => db.deleteFrom(name).where('rowid', 'in', numbers).execute(),
