@@ -55,8 +55,8 @@ async function throughEachState(phone, address, words) {
 
   await phone.setOffline(true);
   await expect(phone.alert('Offline')).toBeVisible();
-  // The conversations notice by themselves. Any other screen finds out when it next asks.
-  if (!address.includes('/messages')) await phone.tap('Try again');
+  // A screen finds out when it next asks, which it may already have done by itself.
+  await phone.button('Try again').evaluateAll((buttons) => buttons.at(-1)?.click());
   await phone.sees('It will load when you are back online.');
 
   await page.unroute(isApi);
