@@ -10,7 +10,6 @@ import { usePlace } from './usePlace';
 
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 const SCREENS_AHEAD = 2;
-const DRAWN_AHEAD = 200;
 // A message is read once a line or so of it has stood in view.
 const READ_WHEN = { viewAreaCoveragePercentThreshold: 4, minimumViewTime: 150 };
 
@@ -61,7 +60,6 @@ export function Timeline({ ref, timeline: latest, unreadCount, actions }) {
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={kindOf}
-        drawDistance={DRAWN_AHEAD}
         maintainVisibleContentPosition={FROM_BOTTOM}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 // More than the list's footer, which a short list opens with out of view.
 const NEAR_END = 40;
 const LIT_FOR = 2500;
+const DRAWN_AHEAD = 200;
 // For its first 100 ms FlashList holds on to an index, so a page put above would move it.
 const SETTLES_IN = 150;
 // How much of what came before stays in view, by the anchor's reason.
@@ -101,6 +102,8 @@ export function usePlace(list, latest) {
     goToEnd,
     listProps: {
       ...openingProps(opening),
+      // The rows in view are painted before any others are drawn.
+      drawDistance: settled ? DRAWN_AHEAD : 0,
       onLoad,
       onScroll,
       onCommitLayoutEffect,
