@@ -48,6 +48,23 @@ test('a first unread far back opens in a window, which pages forward into the li
   assert.equal(screen.timeline.get().viewKey, viewKey);
 });
 
+test('saved messages that show while the first unread is being found do not clear it', async (t) => {
+  const { id, peer, me, phone, screen } = await scene(t, numbered(1, 30));
+  await sayAll(peer, numbered(31, 200));
+  await shows(screen, numbered(1, 200));
+  await phone.clock.advance(SECOND);
+  phone.kill();
+
+  const pages = phone.gates.hold('messages');
+  await phone.launch();
+  const again = phone.open(id);
+  await shows(again, numbered(101, 200));
+  again.markRead(200);
+  pages.release();
+  await becomes(() => placeOf(again), ['ready', 'unread', 'm31', 'm31']);
+  assert.equal((await me.conversation()).unreadCount, 170);
+});
+
 test('a jump shows a window of history, and sending returns to the newest', async (t) => {
   const { id, phone, screen } = await scene(t, numbered(1, 200));
   await screen.jumpTo(190);

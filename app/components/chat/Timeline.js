@@ -43,8 +43,11 @@ export function Timeline({ ref, timeline: latest, unreadCount, actions }) {
     />
   );
 
-  const markRead = ({ viewableItems }) =>
+  function markRead({ viewableItems }) {
+    // FlashList's timer can outlive a list that was replaced before anyone could read it.
+    if (!list.current) return;
     actions.markRead(Math.max(0, ...viewableItems.map(({ item }) => item?.seq ?? 0)));
+  }
 
   function goToLatest() {
     actions.jumpToLatest();

@@ -128,6 +128,7 @@ export function createView({ userId }, timeline, facts) {
   return {
     store,
     render,
+    isPlacing: () => Boolean(visit?.placing),
     loadOlder: () => page('older'),
     loadNewer: () => page('newer'),
     jumpTo: async (seq) => visit && jumpTo(seq),
