@@ -9,7 +9,9 @@ import { ROOT } from './run.js';
 
 const market = await startMarketplace();
 const { client, freelancer, invitation, conversationId } = await populate(market.url);
-const browser = await chromium.launch(LAUNCH_OPTIONS);
+// The headless shell would snap letters to whole pixels, as no phone does.
+const args = [...LAUNCH_OPTIONS.args, '--font-render-hinting=none'];
+const browser = await chromium.launch({ ...LAUNCH_OPTIONS, args });
 
 const SETTLE = 1500;
 const SCREENS = [
