@@ -48,21 +48,45 @@ test('a first unread far back opens in a window, which pages forward into the li
   assert.equal(screen.timeline.get().viewKey, viewKey);
 });
 
-test('saved messages that show while the first unread is being found do not clear it', async (t) => {
-  const { id, peer, me, phone, screen } = await scene(t, numbered(1, 30));
+/** A closed phone that has saved m101 to m200, and has read up to m30. */
+async function savedPastTheUnread(t) {
+  const { peer, screen, ...rest } = await scene(t, numbered(1, 30));
   await sayAll(peer, numbered(31, 200));
   await shows(screen, numbered(1, 200));
-  await phone.clock.advance(SECOND);
-  phone.kill();
+  await rest.phone.clock.advance(SECOND);
+  rest.phone.kill();
+  return rest;
+}
 
-  const pages = phone.gates.hold('messages');
+test('saved messages that show while the first unread is being found do not clear it', async (t) => {
+  const { id, me, phone } = await savedPastTheUnread(t);
+  const isPageSince = (since) => (kind, args) => kind === 'messages' && args[1]?.since === since;
+  const [catchUp, window] = [199, 10].map((since) => phone.gates.hold(isPageSince(since)));
   await phone.launch();
-  const again = phone.open(id);
-  await shows(again, numbered(101, 200));
-  again.markRead(200);
-  pages.release();
-  await becomes(() => placeOf(again), ['ready', 'unread', 'm31', 'm31']);
+  const screen = phone.open(id);
+  await shows(screen, numbered(101, 200));
+  screen.markRead(200);
+  catchUp.release();
+  await window.caught();
+  screen.markRead(200);
+  window.release();
+  await becomes(() => placeOf(screen), ['ready', 'unread', 'm31', 'm31']);
   assert.equal((await me.conversation()).unreadCount, 170);
+});
+
+test('offline, unread messages that are not saved stay unread until they can be shown', async (t) => {
+  const { id, me, phone } = await savedPastTheUnread(t);
+  await phone.launch({ offline: true });
+  const screen = phone.open(id);
+  await becomes(() => screen.timeline.get().pagingError?.code, 'unreachable');
+  assert.deepEqual(placeOf(screen), NEWEST);
+  screen.markRead(200);
+  assert.equal(phone.chat.unreadTotal.get(), 170);
+
+  await phone.link.mend();
+  await screen.loadOlder();
+  screen.markRead(40);
+  await becomes(async () => (await me.conversation()).unreadCount, 160);
 });
 
 test('a jump shows a window of history, and sending returns to the newest', async (t) => {

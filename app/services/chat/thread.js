@@ -84,8 +84,8 @@ export function createThread(env, id, { cache, list, outbox, sender, readMarks, 
     },
 
     markRead(seq) {
-      // The newest messages can stand in while the first unread one is found, and must not clear it.
-      if (view.isPlacing()) return;
+      // A mark covers all before it, including unread messages that have not been shown.
+      if (view.standsIn()) return;
       seenSeq = Math.max(seenSeq, seq);
       markSeen();
     },

@@ -15,6 +15,8 @@ const CLOSED = {
   viewKey: '',
 };
 
+const IN_PLACE = { placing: false, hidden: false, unreadBeyond: Infinity };
+
 /**
  * The part of a timeline that an open conversation shows, and where its list should stand.
  * `facts()` gives `{ readSeq, peerReadSeq, unsent }`.
@@ -27,6 +29,7 @@ export function createView({ userId }, timeline, facts) {
   let moves = 0;
 
   const shown = () => state.past ?? state.run;
+  const startsAfter = (seq) => seq < firstSeq(shown() ?? []);
   const holds = (run, seq) => run && firstSeq(run) <= seq && seq <= lastSeq(run);
   const messageFrom = (seq, test = () => true) =>
     shown()?.find((entry) => entry.seq >= seq && isMessage(entry) && test(entry));
@@ -76,9 +79,16 @@ export function createView({ userId }, timeline, facts) {
     visit.hidden = true;
     if (seq) return void jumpTo(seq);
     travel(from, () => {
+      if (startsAfter(from)) return { unreadBeyond: from };
       const id = messageFrom(from, isUnread)?.id;
       return id && { firstUnreadId: id, anchor: { id, reason: 'unread' } };
     });
+  }
+
+  /** Whether later messages are showing only because the first unread one is not at hand. */
+  function standsIn() {
+    if (!visit) return false;
+    return visit.placing || visit.hidden || startsAfter(visit.unreadBeyond);
   }
 
   function status() {
@@ -128,7 +138,7 @@ export function createView({ userId }, timeline, facts) {
   return {
     store,
     render,
-    isPlacing: () => Boolean(visit?.placing),
+    standsIn,
     loadOlder: () => page('older'),
     loadNewer: () => page('newer'),
     jumpTo: async (seq) => visit && jumpTo(seq),
@@ -136,13 +146,13 @@ export function createView({ userId }, timeline, facts) {
     jumpToLatest() {
       if (!visit) return;
       leavePast();
-      update(visit, { anchor: null, trip: null, placing: false, hidden: false });
+      update(visit, { ...IN_PLACE, anchor: null, trip: null });
     },
 
     open(seq) {
       leavePast();
       const blank = { paging: null, pagingError: null, firstUnreadId: null, anchor: null };
-      visit = { ...blank, seq, placing: true, hidden: Boolean(seq) };
+      visit = { ...blank, ...IN_PLACE, seq, placing: true, hidden: Boolean(seq) };
       render();
     },
 
