@@ -19,6 +19,7 @@ test('a damaged value in storage does not stop the app from starting', async ({ 
   const { id, client, freelancer } = await startChat(market);
   await client.say('Hello there');
   const phone = await openChat(open, freelancer, id);
+  await phone.inView('Hello there');
   await phone.setOffline(true);
   await phone.say('Unsent');
   await phone.composer.fill('A draft');
