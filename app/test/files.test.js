@@ -144,6 +144,25 @@ test('a document is downloaded once, and previewed or shared under its name', as
 });
 
 if (Platform.OS === 'android') {
+  test('a document is sent from Expo Go too, and its original stays', async () => {
+    const { delivered } = await openChat();
+    const original = new File('content://downloads/document/msf%3A12');
+    original.create({ intermediates: true });
+    original.writeSync(PDF);
+    // The picker's own copy lands outside the folders that Expo Go lets a project read.
+    documentPicker.getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => {
+      const uri = copyToCacheDirectory ? 'file:///out-of-reach/copy.pdf' : original.uri;
+      return { assets: [{ uri, name: 'quote.pdf' }] };
+    });
+    await tap('Attach a file');
+    await sees('quote.pdf');
+    await tap('Send');
+
+    expect(await delivered(1)).toMatchObject([{ fileName: 'quote.pdf', sizeBytes: PDF.length }]);
+    await waitFor(() => expect(storedFiles()).toEqual([]));
+    expect(original.exists).toBe(true);
+  });
+
   test('Save writes the file into the folder that was chosen', async () => {
     await openChat({ 'quote.pdf': PDF });
     const folder = new Directory(Paths.document, 'chosen');

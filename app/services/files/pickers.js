@@ -1,15 +1,25 @@
 import * as DocumentPicker from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { newId } from '../ids';
+
+/** A `content:` address is Android's for the original, which must never be disposed of. */
+async function temporaryCopy(uri) {
+  if (!uri.startsWith('content:')) return new File(uri);
+  const copy = new File(Paths.cache, newId());
+  await new File(uri).copy(copy);
+  return copy;
+}
 
 /**
- * A picked file is `{ uri, fileName, mimeType, sizeBytes, dispose }`. Both pickers hand over a temporary
- * copy, and may give no name, or the size of something else.
+ * A picked file is `{ uri, fileName, mimeType, sizeBytes, dispose }`. Either picker may give no
+ * name, or the size of something else.
  */
-function picked({ uri, mimeType }, name) {
-  const copy = new File(uri);
+async function picked({ uri, mimeType }, name) {
+  const copy = await temporaryCopy(uri);
   return {
-    uri,
+    uri: copy.uri,
     fileName: /\.\w+$/.test(name) ? name : name + copy.extension,
     mimeType,
     sizeBytes: copy.size,
@@ -29,12 +39,16 @@ export async function pickImages(limit) {
     // Anything less would compress a screenshot again. The server converts HEIC.
     quality: 1,
   });
-  return (assets ?? []).map((asset) => picked(asset, asset.fileName || 'Photo'));
+  return Promise.all((assets ?? []).map((asset) => picked(asset, asset.fileName || 'Photo')));
 }
 
 export async function pickDocuments(limit) {
-  const { assets } = await DocumentPicker.getDocumentAsync({ multiple: limit > 1 });
-  return (assets ?? []).map((asset) => picked(asset, asset.name || 'File'));
+  const { assets } = await DocumentPicker.getDocumentAsync({
+    multiple: limit > 1,
+    // On Android it copies on the main thread, to a folder that Expo Go lets no project read.
+    copyToCacheDirectory: Platform.OS !== 'android',
+  });
+  return Promise.all((assets ?? []).map((asset) => picked(asset, asset.name || 'File')));
 }
 
 /** A phone has no pasting or dropping of files. */
