@@ -1,19 +1,21 @@
 import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { present } from './present';
 
-const share = (uri, { fileName, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: fileName });
+const share = (uri, { fileName, mimeType }) =>
+  present(() => shareAsync(uri, { mimeType, dialogTitle: fileName }));
 
 async function preview(uri, file) {
   const copy = new File(uri);
   const { fileName: title, mimeType } = file;
   // With no app that shows this type, the share sheet can still take it somewhere.
-  if (await copy.canPreview({ mimeType })) await copy.preview({ title, mimeType });
+  if (await copy.canPreview({ mimeType })) await present(() => copy.preview({ title, mimeType }));
   else await share(uri, file);
 }
 
 async function save(uri, { mimeType }) {
-  const folder = await Directory.pickDirectoryAsync().catch((error) => {
+  const folder = await present(() => Directory.pickDirectoryAsync()).catch((error) => {
     if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
   });
   if (!folder) return undefined;

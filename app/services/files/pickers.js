@@ -3,6 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { newId } from '../ids';
+import { present } from './present';
 
 /** A `content:` address is Android's for the original, which must never be disposed of. */
 async function temporaryCopy(uri) {
@@ -27,11 +28,18 @@ async function picked({ uri, mimeType }, name) {
   };
 }
 
+async function choose(picker, standInName, options) {
+  const assets = (await present(() => picker(options)))?.assets ?? [];
+  return Promise.all(
+    assets.map((asset) => picked(asset, asset.fileName || asset.name || standInName)),
+  );
+}
+
 /** Gives null if access to photos is denied. Access to some of them is enough. */
 export async function pickImages(limit) {
   const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
   if (!granted) return null;
-  const { assets } = await ImagePicker.launchImageLibraryAsync({
+  return choose(ImagePicker.launchImageLibraryAsync, 'Photo', {
     mediaTypes: ['images'],
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,
@@ -39,16 +47,14 @@ export async function pickImages(limit) {
     // Anything less would compress a screenshot again. The server converts HEIC.
     quality: 1,
   });
-  return Promise.all((assets ?? []).map((asset) => picked(asset, asset.fileName || 'Photo')));
 }
 
-export async function pickDocuments(limit) {
-  const { assets } = await DocumentPicker.getDocumentAsync({
+export function pickDocuments(limit) {
+  return choose(DocumentPicker.getDocumentAsync, 'File', {
     multiple: limit > 1,
     // On Android it copies on the main thread, to a folder that Expo Go lets no project read.
     copyToCacheDirectory: Platform.OS !== 'android',
   });
-  return Promise.all((assets ?? []).map((asset) => picked(asset, asset.name || 'File')));
 }
 
 /** A phone has no pasting or dropping of files. */
