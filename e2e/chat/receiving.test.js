@@ -51,6 +51,18 @@ test('a live event during a fetch is neither lost nor overwritten', async (t) =>
   assert.deepEqual([lastMessage.body, unreadCount], ['m2', 1]);
 });
 
+test("nor is a conversation's first message, sent while its empty page is on the way", async (t) => {
+  const { phone, screen } = await scene(t);
+  const answers = phone.gates.hold('answer messages');
+  const fetching = screen.reload();
+  await answers.caught();
+  await screen.say('m1');
+  await shows(screen, ['m1']);
+  answers.release();
+  await fetching;
+  assert.deepEqual(bubbles(screen), ['m1']);
+});
+
 test('120 messages arrive while offline and the link drops between pages: all, in order', async (t) => {
   const { peer, phone, screen } = await scene(t, ['m1']);
   phone.link.cut();

@@ -99,13 +99,16 @@ export function createTimeline(env, conversationId, parts) {
     await restored;
     const askedOn = connections;
     const earlier = [...state.early.keys()];
+    const heldSeq = lastSeq(state.run ?? []);
     const { items, readSeq, outcome } = await fetchMissed(fetchPage, state.run);
+    // These came after the request, so a page that replaces the run may lack them.
+    const later = (state.run ?? []).filter(({ seq }) => seq > heldSeq);
     merge(items, () => {
       // These came before the request, so the answer has them unless the server has lost them.
       for (const seq of earlier) state.early.delete(seq);
       if (outcome === 'diverged') forgetOldHistory();
       if (outcome === 'follows') state.run = extend(state.run, items);
-      else replaceRun(items);
+      else replaceRun(extend(items, later));
       Object.assign(state, { readSeq, error: null, trusted: askedOn === connections });
     });
   }
