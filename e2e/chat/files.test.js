@@ -37,16 +37,52 @@ test('a slow upload outlasts 30 s, and its progress redraws no list', async (t) 
   await shows(screen, ['a.txt', 'b.txt']);
 });
 
-test('Cancel stops an upload, and the next file goes', async (t) => {
+test('Cancel stops a slow upload, and the next file goes', async (t) => {
   const { peer, phone, screen } = await scene(t);
   const uploads = phone.gates.hold('upload');
   await sendFiles({ phone, screen }, ['a.txt', 'b.txt']);
   await uploads.caught();
+  await phone.clock.advance(MINUTE);
   screen.discard(screen.entries()[0].id);
   await uploads.caught(2);
   uploads.release();
   await shows(screen, ['b.txt']);
   assert.deepEqual([await stored(peer), phone.files.copies.size], [['b.txt'], 0]);
+});
+
+test('a file that is refused after a slow upload does not stop the next', async (t) => {
+  const { phone, screen } = await scene(t);
+  const uploads = phone.gates.hold('upload');
+  await sendFiles({ phone, screen }, ['damaged.png', 'b.txt']);
+  await uploads.caught();
+  await phone.clock.advance(MINUTE);
+  uploads.release();
+  await shows(screen, ['b.txt', 'damaged.png (failed)']);
+});
+
+test('a link that breaks during a slow upload fails the waiting files too', async (t) => {
+  const { phone, screen } = await scene(t);
+  const uploads = phone.gates.hold('upload');
+  await sendFiles({ phone, screen }, ['a.txt', 'b.txt']);
+  await uploads.caught();
+  await phone.clock.advance(MINUTE);
+  uploads.lose();
+  await shows(screen, ['a.txt (failed)', 'b.txt (failed)']);
+});
+
+test('a file that is retried waits for a slow upload that began without it', async (t) => {
+  const { phone, screen } = await scene(t);
+  phone.link.cut();
+  await sendFiles({ phone, screen }, ['a.txt']);
+  await phone.clock.advance(30 * SECOND);
+  await phone.link.mend();
+  const uploads = phone.gates.hold('upload');
+  await sendFiles({ phone, screen }, ['b.txt']);
+  await uploads.caught();
+  screen.retryAll();
+  await phone.clock.advance(MINUTE);
+  uploads.release();
+  await shows(screen, ['a.txt', 'b.txt']);
 });
 
 /** Leaves a failed message whose file the server has. */

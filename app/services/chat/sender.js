@@ -7,6 +7,11 @@ const WORTH_WAITING = ['unreachable', 'unavailable', 'server_error', 'unauthoriz
 
 const needsUpload = (item) => item.file !== null && !item.uploaded;
 
+const waitsFor = (item, uploading) =>
+  item.file &&
+  item.conversationId === uploading?.conversationId &&
+  (needsUpload(item) || item.order >= uploading.order);
+
 /** Sends the outbox: one message at a time in each conversation, so none can pass another. */
 export function createSender(env, { outbox, uploads, onSent, onRefused }) {
   const { socket, clock } = env;
@@ -63,18 +68,15 @@ export function createSender(env, { outbox, uploads, onSent, onRefused }) {
   async function upload(item) {
     const end = begin(item.id);
     const outcome = await uploads.upload(item);
-    if (outcome?.error) setBack(item, outcome.error);
-    else if (outcome) {
-      // Time spent on this file does not count against it, or the files that waited for it.
+    // Unless the link or the server failed, its time does not count against the files that waited.
+    if (!isRetryable(outcome?.error?.code)) {
       const waited = sending().filter((other) => waitsFor(other, item));
       for (const { id } of waited) outbox.update(id, { queuedAt: clock.now() });
-      outbox.update(item.id, { uploaded: true });
     }
+    if (outcome?.error) setBack(item, outcome.error);
+    else if (outcome) outbox.update(item.id, { uploaded: true });
     end();
   }
-
-  const waitsFor = (item, uploading) =>
-    item.file && item.conversationId === uploading?.conversationId && item.order >= uploading.order;
 
   /** Age is read from the clock each time, since timers stop while the app is behind. */
   function failOverdue() {
