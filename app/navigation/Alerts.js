@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useSession } from '../context/session';
 import { useMe } from '../hooks/account';
 import { useInbox, useMarkRead } from '../hooks/notifications';
@@ -34,7 +34,8 @@ export function Alerts({ navigation }) {
     (listener) => navigation.addListener('state', listener),
     () => navigation.getCurrentRoute()?.params?.id,
   );
-  useReadOnArrival(subjectId);
+  // Deferred, so that the request is not part of the tap that opens the screen.
+  useReadOnArrival(useDeferredValue(subjectId));
   useEffect(() => hideToastAbout(subjectId), [subjectId]);
   // The PushService reads the alert switches from the account, so it is kept fresh.
   useMe();

@@ -12,8 +12,14 @@ const BAR_ROLE = Platform.select({
   default: { role: 'tablist' },
 });
 
-function Tab({ title, icon, count, selected, onPress }) {
+function Tab({ navigation, route, title, icon, count, selected }) {
   const color = selected ? 'brand' : 'muted';
+
+  function open() {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(route.name);
+  }
+
   return (
     <Tap
       role="tab"
@@ -23,7 +29,7 @@ function Tab({ title, icon, count, selected, onPress }) {
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}
       style={[layout.centred, styles.tab]}
-      onPress={onPress}
+      onPress={open}
     >
       <Icon name={selected ? icon : `${icon}-outline`} size={size.iconLarge} color={color} />
       <Text variant="tab" color={color} maxFontSizeMultiplier={1.1}>
@@ -36,21 +42,17 @@ function Tab({ title, icon, count, selected, onPress }) {
 
 /** `counts` holds each tab's badge, by route name. */
 export function TabBar({ state, descriptors, navigation, insets, counts }) {
-  function open(route) {
-    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!event.defaultPrevented) navigation.navigate(route.name);
-  }
-
   return (
     <View {...BAR_ROLE} collapsable={false} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, place) => (
         <Tab
           key={route.key}
+          navigation={navigation}
+          route={route}
           title={descriptors[route.key].options.title}
           icon={descriptors[route.key].options.icon}
           count={counts[route.name]}
           selected={place === state.index}
-          onPress={() => open(route)}
         />
       ))}
     </View>
