@@ -54,6 +54,7 @@ const DOCUMENTS = [
   ['utf-16.txt', Buffer.from('\uFEFFNotes', 'utf16le'), 'txt'],
   ['utf-16 with no mark.txt', Buffer.from('Notes', 'utf16le'), 'txt'],
   ['crashed.log', 'started\n\0\0\0started again\n', 'log'],
+  ['crashed in colour.log', '\x1B[32mstarted\x1B[0m\n\0\0\0', 'log'],
   ['cars.csv', 'BMW 320d,2019\n', 'csv'],
   ['markup.md', '<html><script>alert(1)</script></html>', 'md'],
   ['broken.json', '{"a":', 'json'],

@@ -21,8 +21,9 @@ const SIGNATURES = { zip: /^PK\p{Cc}{2}/u, pdf: /^\s*%PDF-/ };
 
 const startOf = (path) => text(createReadStream(path, { end: 1023 }));
 
-// A crash leaves NULs in a log, and UTF-16 may come without its mark.
-const TEXT_AMONG_NULS = /^[\P{Cc}\s]+$/u;
+// A crash leaves NULs in a log, whose colours are escapes, and UTF-16 may come without its mark.
+// eslint-disable-next-line no-control-regex
+const TEXT_AMONG_NULS = /^[\P{Cc}\s\x1B]+$/u;
 
 /** The allowed type that a file's content shows it to be, or undefined. */
 export async function detectFileType(path, fileName) {
