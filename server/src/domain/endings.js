@@ -7,7 +7,8 @@ import { jobIndex } from './jobs/search.js';
 import { endOffers } from './offers/ending.js';
 import { endProposals } from './proposals/moves.js';
 
-async function endDealings(tx, scope, side, cause) {
+/** `side` is the role whose doing it is. The caller holds the jobs' locks. */
+export async function endDealings(tx, scope, side, cause) {
   await endOffers(tx, scope, side, cause);
   await endProposals(tx, scope, side, cause);
   await closeInvitations(tx, scope, side, cause);
@@ -23,9 +24,10 @@ export async function endJob(tx, job, status) {
 
 /**
  * Locks each job with something live in `scope`, so that none of it can turn into a contract, and
- * gives the titles of the contracts that are active. The caller has locked the people.
+ * refuses if a contract is active. `scope` is a pair of people or one person, whom the caller has
+ * locked. `what` completes "before you …" in the refusal.
  */
-async function lockDealings({ db }, scope) {
+export async function lockUnlessHired({ db }, scope, what) {
   const jobsWith = (table, statuses) =>
     db
       .selectFrom(table)
@@ -47,18 +49,14 @@ async function lockDealings({ db }, scope) {
     .select('title')
     .where('id', 'in', jobsWith('contracts', ['active']))
     .execute();
-  return jobs.map(({ title }) => `“${title}”`);
-}
-
-/** `scope` is a pair of people or one person. `what` completes "before you …" in the refusal. */
-export async function endDealingsOf(tx, scope, user, cause, what) {
-  const active = await lockDealings(tx, scope);
-  if (active.length > 0) {
-    const contracts = active.length === 1 ? 'contract' : 'contracts';
-    throw conflict(`End the active ${contracts} for ${active.join(', ')} before you ${what}.`);
+  if (jobs.length > 0) {
+    const contracts = jobs.length === 1 ? 'contract' : 'contracts';
+    const titles = jobs.map(({ title }) => `“${title}”`).join(', ');
+    throw conflict(`End the active ${contracts} for ${titles} before you ${what}.`);
   }
-  await endDealings(tx, scope, user.role, cause);
 }
 
-export const endDealsOfPair = (tx, pair, user) =>
-  endDealingsOf(tx, pair, user, 'blocked', 'block this person');
+export async function endDealsOfPair(tx, pair, user) {
+  await lockUnlessHired(tx, pair, 'block this person');
+  await endDealings(tx, pair, user.role, 'blocked');
+}

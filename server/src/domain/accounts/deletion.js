@@ -3,7 +3,7 @@ import { transact } from '../../db/transaction.js';
 import { destroyAttachments, destroyUnusedAttachments } from '../attachments/records.js';
 import { closeConversations } from '../chat/closing.js';
 import { partyColumn } from '../dealings.js';
-import { endDealingsOf } from '../endings.js';
+import { endDealings, lockUnlessHired } from '../endings.js';
 import { jobIndex } from '../jobs/search.js';
 import { lockSelf } from '../people.js';
 import { confirmPassword } from './passwords.js';
@@ -62,34 +62,31 @@ async function eraseJobs(tx, user) {
   await own(tx.db.updateTable('jobs'))
     .set({ description: '', skills: '[]', budget: 0, status: 'closed', deletedAt: tx.now })
     .execute();
-  // A batch of alerts may have gone out before the jobs were locked.
-  await tx.db
-    .deleteFrom('notifications')
-    .where((eb) => eb.and({ actorId: user.id, type: 'new_job' }))
-    .execute();
 }
 
+const lockOwnJobs = (tx, user) =>
+  tx.db
+    .selectFrom('jobs')
+    .select('id')
+    .where('clientId', '=', user.id)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+
 export async function deleteAccount(ctx, user, { password }) {
+  const own = { [partyColumn(user)]: user.id };
   await confirmPassword(ctx, user, password);
   await transact(ctx, async (tx) => {
     await lockSelf(tx, user);
-    // The name goes first, so that the notices of what ends do not carry it.
+    await lockOwnJobs(tx, user);
+    await lockUnlessHired(tx, own, 'delete your account');
+    await closeConversations(tx, user);
+    // Changing the email bars every new row that refers to this person. Done before the locks
+    // above, it would deadlock with a move that holds one and has yet to store its notice.
     await changeAccount(tx, user.id, { ...EMPTIED, deletedAt: tx.now });
     await tx.db.deleteFrom('notifications').where('actorId', '=', user.id).execute();
-    await endDealingsOf(
-      tx,
-      { [partyColumn(user)]: user.id },
-      user,
-      'deleted',
-      'delete your account',
-    );
-    await closeConversations(tx, user);
-    // A message can be stored until its conversation is closed, and its notice has the name.
-    await tx.db
-      .deleteFrom('notifications')
-      .where('actorId', '=', user.id)
-      .where('type', '=', 'message')
-      .execute();
+    // The name has gone, so the notices of what ends do not carry it.
+    await endDealings(tx, own, user.role, 'deleted');
     await eraseDealings(tx, user);
     await eraseJobs(tx, user);
     await destroyUnusedAttachments(tx, user.id);
