@@ -160,6 +160,19 @@ test('each move, made three times at once, moves the money and tells the other s
   ]);
 });
 
+test('approval keeps the note that came with the work, and does not quote it back', async () => {
+  const deal = await startContract(market);
+  const { client, freelancer, first } = deal;
+  const note = 'The files are in the shared folder';
+  await advance(deal, first, 'funded');
+  await freelancer.post(`/milestones/${first.id}/submit`, { note });
+  assert.equal((await client.post(`/milestones/${first.id}/approve`)).note, note);
+  assert.equal(
+    (await told(freelancer, 'milestone')).at(-1),
+    'Daniel Reed approved “First sketches”: Logo redesign · $100',
+  );
+});
+
 test('ending refunds what is held, keeps what was released, and counts once', async () => {
   const deal = await startContract(market);
   const { client, freelancer, contract, first, second } = deal;

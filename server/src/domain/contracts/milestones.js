@@ -128,16 +128,17 @@ export async function fundMilestone(ctx, user, id, { cardToken }) {
 }
 
 const REVIEW_CHANGES = {
-  submit: () => ({ status: 'submitted', returnedAt: null }),
-  requestChanges: (now) => ({ status: 'funded', returnedAt: now }),
-  approve: () => ({ status: 'approved' }),
+  submit: (note) => ({ status: 'submitted', note, returnedAt: null }),
+  requestChanges: (note, now) => ({ status: 'funded', note, returnedAt: now }),
+  // The note that came with the work may say where it is, so only another note replaces it.
+  approve: (note) => ({ status: 'approved', ...(note && { note }) }),
 };
 
 /** `move` is `submit`, `requestChanges` or `approve`. */
 export async function reviewMilestone(ctx, user, id, move, { note = null }) {
   await withMilestone(ctx, user, id, move, async (tx, _milestone, contract) => {
-    const row = await changeMilestone(tx, id, { ...REVIEW_CHANGES[move](tx.now), note });
-    await milestoneNotices[move](tx, [contract], row);
+    const row = await changeMilestone(tx, id, REVIEW_CHANGES[move](note, tx.now));
+    await milestoneNotices[move](tx, [contract], { ...row, note });
     if (move === 'approve') await passOn(tx, 'payout', contract, [row]);
   });
   return readMilestone(ctx, user, id);
