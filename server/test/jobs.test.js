@@ -75,6 +75,16 @@ test("an edit changes only the fields given, and the owner's other devices hear 
   );
 });
 
+test('an edit reaches those who hold a live invitation, before they bid on the old terms', async () => {
+  const job = await postJob(client);
+  const { id } = await invite(client, job, freelancer);
+  const socket = await freelancer.connect();
+  await edit(job, { budgetType: 'hourly' });
+  await eventually(() =>
+    assert.deepEqual(socket.heard('changed'), [{ resource: 'invitation', id }]),
+  );
+});
+
 const BIDS = {
   'priced invitation': async (job) =>
     invite(client, job, await market.freelancer(), { amount: '45' }),

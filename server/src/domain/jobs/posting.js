@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { toHundredths } from '@freelancer-client-work/rules';
+import { LIVE_INVITATION, toHundredths } from '@freelancer-client-work/rules';
 import { transact } from '../../db/transaction.js';
 import { announceChange } from '../changes.js';
 import { endJob } from '../endings.js';
@@ -44,6 +44,18 @@ export const postJob = (ctx, user, { id, ...form }) =>
     };
   });
 
+/** They may be reading the job, or bidding on its old terms. */
+async function announceToInvited(tx, jobId) {
+  const invitations = await tx.db
+    .selectFrom('invitations')
+    .select(['id', 'freelancerId'])
+    .where('jobId', '=', jobId)
+    .where('status', 'in', LIVE_INVITATION)
+    .execute();
+  for (const { id, freelancerId } of invitations)
+    announceChange(tx, [freelancerId], 'invitation', id);
+}
+
 async function changeJob(tx, user, id, form) {
   const { budgetType } = await lockOwnJob(tx, user, id);
   if (form.budgetType && form.budgetType !== budgetType && (await isBudgetTypeLocked(tx, id))) {
@@ -60,6 +72,7 @@ async function changeJob(tx, user, id, form) {
     await indexJob(tx, row);
   }
   announceChange(tx, [user.id], 'job', id);
+  await announceToInvited(tx, id);
   return readJob(tx, user, id);
 }
 
