@@ -129,6 +129,19 @@ test('a withdrawn offer cannot be accepted, and the freelancer is told', async (
   assert.deepEqual((await freelancer.get('/offers?status=sent')).items, []);
 });
 
+test("declining a proposal withdraws that person's waiting offer, and nobody else's", async () => {
+  const { client, freelancer, job } = await meet(market);
+  const proposal = await propose(freelancer, job);
+  const offer = await sendOffer(client, job, freelancer);
+  const other = await sendOffer(client, job, await market.freelancer());
+  await client.post(`/proposals/${proposal.id}/decline`);
+  await refused(move(freelancer, offer, 'accept'), 409, /withdrawn/);
+  assert.deepEqual((await told(freelancer, 'offer')).slice(1), [
+    'Daniel Reed withdrew their offer: Logo redesign',
+  ]);
+  assert.equal(await statusOf(client, 'offers', other), 'sent');
+});
+
 test('an offer expires after 7 days, before any sweep, and the client is told once', async () => {
   const { offer, ...pair } = await offered();
   const { client, freelancer } = pair;

@@ -11,6 +11,7 @@ import { conflict } from '../errors.js';
 import { answerWithProposal } from '../invitations/moves.js';
 import { findJob, lockJob } from '../jobs/records.js';
 import { invitationNotices, proposalNotices } from '../notifications/notices.js';
+import { endOffers } from '../offers/ending.js';
 import { lockPair, refuseIfBlocked } from '../people.js';
 import { standingOf } from '../standing.js';
 import { PROPOSALS } from './records.js';
@@ -46,7 +47,12 @@ export const propose = (ctx, user, jobId, { coverLetter, bidAmount, attachmentId
 /** `move` is `withdraw`, `decline` or `shortlist`, of which the freelancer is not told. */
 export const moveProposal = (ctx, user, id, move) =>
   moveDealing(ctx, PROPOSALS, user, id, move, {
-    effect: (tx, row) => proposalNotices[move]?.(tx, [row]),
+    async effect(tx, row) {
+      const { jobId, freelancerId } = row;
+      // Someone who has been turned down must not be able to start a contract.
+      if (move === 'decline') await endOffers(tx, { jobId, freelancerId }, 'client');
+      await proposalNotices[move]?.(tx, [row]);
+    },
   });
 
 const open = (query) => query.where('status', 'in', OPEN_PROPOSAL);
