@@ -35,6 +35,11 @@ test('broken, oversized and misdirected requests get the usual error shape', asy
   assert.equal((await refused(client.call('GET', '/nowhere'), 404)).code, 'not_found');
 });
 
+test('a query parameter that is empty counts as left out', async () => {
+  const list = await client.get('/invitations?status=&jobId=&cursor=&limit=');
+  assert.deepEqual(list, { items: [], nextCursor: null });
+});
+
 test('an action takes an empty body that is labelled as JSON', async () => {
   assert.equal((await postText('/auth/refresh', '')).status, 200);
 });

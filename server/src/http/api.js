@@ -40,6 +40,10 @@ function readParams(params) {
   return ids;
 }
 
+/** Many HTTP clients write a parameter that has no value as `cursor=`. */
+const withoutEmpty = (query) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 function mount(app, ctx, route, tag) {
   const status = statusOf(route);
   app.route({
@@ -60,7 +64,7 @@ function mount(app, ctx, route, tag) {
       const input = {
         user: request.user,
         params: readParams(request.params),
-        query: route.query && parse(route.query, request.query),
+        query: route.query && parse(route.query, withoutEmpty(request.query)),
         body: route.body && parse(route.body, request.body ?? {}),
         request,
         reply,
