@@ -17,11 +17,16 @@ const EMAIL_PROBLEM = 'Enter an email address, such as name@example.com.';
 
 const email = z
   .string({ error: EMAIL_PROBLEM })
+  // An address copied from a contact or a page can bring marks that nobody can see to remove.
+  .overwrite((typed) => typed.replace(/\p{Cf}/gu, ''))
   .trim()
   .toLowerCase()
   .normalize()
   .max(254, EMAIL_PROBLEM)
   .regex(/^[^\s@\p{C}]{1,64}@[^\s@.\p{C}]+(\.[^\s@.\p{C}]+)+$/u, EMAIL_PROBLEM);
+
+// No mail is sent to prove an address, so a slip would only show as an account that won't open.
+const newEmail = email.regex(/^[^,;:<>()[\]"\\]*$/, EMAIL_PROBLEM);
 
 // Spaces in a password count. Keyboards encode "é" in two ways, so it is normalised.
 const typedPassword = z.string({ error: 'Enter your password.' }).normalize();
@@ -39,7 +44,7 @@ export const signInForm = z.object({ email, password: currentPassword });
 export const signUpForm = z.object({
   role: z.enum(ROLES, { error: 'Choose freelancer or client.' }),
   displayName,
-  email,
+  email: newEmail,
   password: newPassword,
 });
 

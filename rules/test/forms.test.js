@@ -8,6 +8,7 @@ import {
   jobForm,
   needsProfile,
   profileForm,
+  signInForm,
   signUpForm,
   text,
   textLength,
@@ -129,6 +130,20 @@ test('an email is any address with a domain, in any script', () => {
   });
   const { email } = signUpForm.parse({ ...ACCOUNT, email: 'User@Example.com ' });
   assert.equal(email, 'user@example.com');
+});
+
+test('a slip of punctuation makes no account, but an account that has one can sign in', () => {
+  const slips = ['ama@gmail,co.uk', 'ama,owusu@b.co', 'ama@b.co;', '<ama@b.co>', 'mailto:ama@b.co'];
+  checkField(signUpForm, ACCOUNT, 'email', {
+    taken: [],
+    refused: slips.map((email) => [email, /Enter an email/]),
+  });
+  checkField(signInForm, ACCOUNT, 'email', { taken: slips, refused: [] });
+});
+
+test('the unseen marks that come with a pasted email are dropped', () => {
+  for (const form of [signUpForm, signInForm])
+    assert.equal(form.parse({ ...ACCOUNT, email: '\u202A a@b.co\u200B\u202C' }).email, 'a@b.co');
 });
 
 test('a password has 8 to 200 characters, spaces included, however its accents are encoded', () => {
