@@ -32,10 +32,11 @@ const PLAIN = /^(\d*)(?:[.,](\d{0,2}))?$/;
 // Units grouped by one separator, then perhaps decimals after a different one.
 const GROUPED = /^([1-9]\d{0,2}([., '])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d{0,2}))?$/;
 
-/** Arabic and Persian keypads type their own digits and separators. */
+/** Arabic, Persian, Burmese, Devanagari and Bengali keypads type their own digits. */
 const toLatinDigits = (text) =>
   text
-    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => digit.charCodeAt(0) % 16)
+    .replace(/[\u0660-\u0669\u06F0-\u06F9\u1040-\u1049]/g, (digit) => digit.charCodeAt(0) % 16)
+    .replace(/[\u0966-\u096F\u09E6-\u09EF]/g, (digit) => (digit.charCodeAt(0) % 16) - 6)
     .replace(/\u066B/g, '.')
     .replace(/\u066C/g, ' ');
 
