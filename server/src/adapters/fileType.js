@@ -16,8 +16,10 @@ async function isText(path) {
   return true;
 }
 
-// A zipped project can pass for a Java or Android package. A PDF's header may follow blank lines.
-const SIGNATURES = { zip: /^PK\p{Cc}{2}/u, pdf: /^\s*%PDF-/ };
+// A zipped project can pass for a Java or Android package, and a binary workbook for a plain zip.
+// A PDF's header may follow blank lines.
+const ZIP = /^PK\p{Cc}{2}/u;
+const SIGNATURES = { zip: ZIP, xlsb: ZIP, pdf: /^\s*%PDF-/ };
 
 const startOf = (path) => text(createReadStream(path, { end: 1023 }));
 
@@ -30,7 +32,7 @@ export async function detectFileType(path, fileName) {
   const named = typeOfExtension(extensionOf(fileName));
   // Signatures would read UTF-16 as audio, and text that starts "BM" as a bitmap.
   if (named?.kind === 'text' && (await isText(path))) return named;
-  if (SIGNATURES[named?.kind]?.test(await startOf(path))) return named;
+  if (SIGNATURES[named?.extension]?.test(await startOf(path))) return named;
 
   const found = await fileTypeFromFile(path).catch(() => undefined);
   if (!found && named?.kind === 'text')
