@@ -83,6 +83,12 @@ test('of two devices that change the password at once, one wins and keeps its se
   assert.equal((await signIn(phone, `new password ${winner}`)).status, 200);
 });
 
+test('a password change that is sent twice at once does not sign its own device out', async () => {
+  const phone = await market.client();
+  const answers = await Promise.all([1, 2].map(() => changePassword(phone, PASSWORD)));
+  assert.deepEqual(answers.map(({ status }) => status).sort(), [204, 422]);
+});
+
 test('guessing the password from inside a session is limited like signing in', async () => {
   const person = await market.client();
   await Promise.all(Array.from({ length: 10 }, () => changePassword(person, 'a guess')));

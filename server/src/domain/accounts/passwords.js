@@ -1,9 +1,11 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { transact } from '../../db/transaction.js';
-import { invalid, unauthorized } from '../errors.js';
+import { invalid } from '../errors.js';
 import { lockSelf } from '../people.js';
 import { endSessions } from './sessions.js';
+
+const NOT_YOURS = 'That is not your password.';
 
 // An unknown email is checked against this, so that it takes as long as a wrong password.
 const DECOY_HASH = await hash(randomUUID());
@@ -25,7 +27,7 @@ export async function confirmPassword(ctx, user, password) {
     .select(['email', 'passwordHash'])
     .where('id', '=', user.id)
     .executeTakeFirst();
-  await checkPassword(ctx, row, password, 'That is not your password.');
+  await checkPassword(ctx, row, password, NOT_YOURS);
   return row.passwordHash;
 }
 
@@ -52,8 +54,9 @@ export async function changePassword(ctx, user, { password, newPassword }) {
   const confirmed = await confirmPassword(ctx, user, password);
   const passwordHash = await hash(newPassword);
   await transact(ctx, async (tx) => {
-    // Another change won meanwhile, and has ended this session.
-    if ((await lockSelf(tx, user)).passwordHash !== confirmed) throw unauthorized();
+    // Another change won meanwhile. It may be this session's own, so this is no 401.
+    if ((await lockSelf(tx, user)).passwordHash !== confirmed)
+      throw invalid({ password: NOT_YOURS });
     await storePassword(tx, user.id, passwordHash, user.sessionId);
   });
 }
