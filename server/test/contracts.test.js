@@ -247,6 +247,8 @@ test('adding a milestone again after a lost reply adds nothing, unless its terms
   assert.deepEqual(again.body, first.body);
   assert.equal(await count(), before + 1);
 
-  await add(client, contract, { ...milestone, title: 'Something else' });
+  const corrected = { ...milestone, title: 'Something else' };
+  const second = await add(client, contract, corrected);
+  assert.deepEqual((await add(client, contract, corrected)).body, second.body);
   assert.equal(await count(), before + 2);
 });

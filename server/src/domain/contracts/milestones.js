@@ -69,10 +69,12 @@ export const addMilestone = (ctx, user, contractId, { id, ...form }) =>
     }
     const terms = { contractId, ...storedMilestone(form), dueDate: form.dueDate ?? null };
     const earlier = id && (await selectMilestones(tx).where('id', '=', id).executeTakeFirst());
-    if (earlier && Object.keys(terms).every((name) => earlier[name] === terms[name])) {
-      return presentMilestone(earlier);
-    }
     const others = await selectMilestones(tx).where('contractId', '=', contractId).execute();
+    // Other terms under a used `id` are stored under a new one, and can be repeated too.
+    const isRepeat = (row) =>
+      row.n >= earlier.n && Object.keys(terms).every((name) => row[name] === terms[name]);
+    const repeated = earlier && others.find(isRepeat);
+    if (repeated) return presentMilestone(repeated);
     if (others.length >= MOST_MILESTONES) {
       throw new Refusal(
         'limit_reached',
