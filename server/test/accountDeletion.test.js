@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { after, test } from 'node:test';
+import { openingMessage } from '@freelancer-client-work/rules';
 import { findAttachment } from '../src/domain/attachments/records.js';
 import { startChat } from './support/chat.js';
 import { eventually, refused } from './support/checks.js';
@@ -90,7 +91,9 @@ test('nothing that names a deleted freelancer stays, and the client keeps their 
   });
   const { id } = await invite(client, rejected, freelancer);
   await freelancer.post(`/invitations/${id}/reject`, { reason: 'Quilliam is busy' });
-  const invitation = await invite(client, invited, freelancer);
+  const invitation = await invite(client, invited, freelancer, {
+    message: openingMessage(freelancer),
+  });
   const offer = await sendOffer(client, offered, freelancer);
   const chat = await startChat(market, { client, freelancer });
   await chat.freelancer.say({ body: 'Here they are', attachmentId: sent.id });

@@ -23,10 +23,10 @@ const EMPTIED = {
   pushToken: null,
 };
 
-/** What each side wrote in its dealings. */
+/** What each side wrote in its dealings. An invitation also greets its freelancer by name. */
 const WRITTEN = {
   client: { invitations: { message: '' } },
-  freelancer: { invitations: { reason: null }, offers: { reason: null } },
+  freelancer: { invitations: { message: '', reason: null }, offers: { reason: null } },
 };
 
 async function eraseDealings(tx, user) {
