@@ -56,3 +56,19 @@ for (const [leaver, other, move] of [
     });
   }
 }
+
+test('a deletion lets the lifting of a block finish', async () => {
+  const { id, client, freelancer } = await startChat(market);
+  await client.put(`/blocks/${freelancer.id}`);
+
+  let deletion;
+  await transact(market.ctx, async (tx) => {
+    await tx.db.deleteFrom('blocks').where('userId', '=', client.id).execute();
+    deletion = freelancer.delete('/me', { password: PASSWORD });
+    await someoneWaitsForALock();
+    await sql`set local lock_timeout = 100`.execute(tx.db);
+    await findConversation(tx, client, id, { lock: true });
+  });
+  await deletion;
+  assert.equal((await client.conversation()).closedReason, 'peer_deleted');
+});

@@ -80,6 +80,11 @@ export async function deleteAccount(ctx, user, { password }) {
     await lockSelf(tx, user);
     await lockOwnJobs(tx, user);
     await lockUnlessHired(tx, own, 'delete your account');
+    // Before the conversations, which is the order that unblocking locks them in.
+    await tx.db
+      .deleteFrom('blocks')
+      .where((eb) => eb.or({ userId: user.id, blockedId: user.id }))
+      .execute();
     await closeConversations(tx, user);
     // Changing the email bars every new row that refers to this person. Done before the locks
     // above, it would deadlock with a move that holds one and has yet to store its notice.
@@ -91,10 +96,6 @@ export async function deleteAccount(ctx, user, { password }) {
     await eraseJobs(tx, user);
     await destroyUnusedAttachments(tx, user.id);
     await tx.db.deleteFrom('notifications').where('userId', '=', user.id).execute();
-    await tx.db
-      .deleteFrom('blocks')
-      .where((eb) => eb.or({ userId: user.id, blockedId: user.id }))
-      .execute();
     await endSessions(tx, user.id);
   });
 }
