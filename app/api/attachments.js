@@ -15,8 +15,6 @@ export const attachmentsApi = (http) => ({
     return http.post('/attachments', form, {
       ...UNHURRIED,
       signal,
-      // Without it axios calls the body URL-encoded, which Android refuses to send.
-      headers: { 'Content-Type': 'multipart/form-data' },
       onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
     });
   },
