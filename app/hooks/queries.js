@@ -20,9 +20,9 @@ const withItems = ({ pages }) => ({ ...pages[0], items: pages.flatMap((page) => 
  * A paged list. `data` is its first page, with the `items` of all pages. A `passing` list, such as
  * a search, is not saved for offline use, and shows its last result while the next one loads.
  */
-export function useList(resource, fetchPage, params = {}, { name, passing, ...options } = {}) {
+export function useList(resource, fetchPage, params = {}, { passing, ...options } = {}) {
   return useInfiniteQuery({
-    queryKey: [resource, 'list', name, params],
+    queryKey: [resource, 'list', params],
     queryFn: ({ pageParam }) => fetchPage({ ...params, cursor: pageParam ?? undefined }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,

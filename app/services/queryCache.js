@@ -2,8 +2,8 @@ import { isRetryable, SECOND } from '@freelancer-client-work/rules';
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 const PREFIX = 'query/';
-// Raise it when a response changes shape, so that what was saved before is not shown.
-const VERSION = 1;
+// Raise it when a key or a response changes shape, so that what was saved before is not shown.
+const VERSION = 2;
 
 // In characters, which take up to three bytes. Android cannot read back a value of 2 MB.
 const LARGEST_QUERY = 300_000;

@@ -1,7 +1,7 @@
 import { canDeleteMessage, HOUR } from '@freelancer-client-work/rules';
+import { LARGEST_PAGE } from './catchUp.js';
 import { oneAtATime } from './timing.js';
 
-const LARGEST_PAGE = 100;
 // The phone's clock may be ahead of the server's.
 const SLACK = HOUR;
 
