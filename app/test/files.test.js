@@ -143,12 +143,18 @@ test('a document is downloaded once, and previewed or shared under its name', as
   expect(fileSystem.downloadFileAsync.mock.lastCall[0]).not.toContain(me.token);
 });
 
+/** A document as Android's picker gives it: in another app's keeping. */
+function provided(bytes) {
+  const original = new File(`content://downloads/document/msf%3A${randomUUID()}`);
+  original.create({ intermediates: true });
+  original.writeSync(bytes);
+  return original;
+}
+
 if (Platform.OS === 'android') {
   test('a document is sent from Expo Go too, and its original stays', async () => {
     const { delivered } = await openChat();
-    const original = new File('content://downloads/document/msf%3A12');
-    original.create({ intermediates: true });
-    original.writeSync(PDF);
+    const original = provided(PDF);
     // The picker's own copy lands outside the folders that Expo Go lets a project read.
     documentPicker.getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => {
       const uri = copyToCacheDirectory ? 'file:///out-of-reach/copy.pdf' : original.uri;
@@ -161,6 +167,34 @@ if (Platform.OS === 'android') {
     expect(await delivered(1)).toMatchObject([{ fileName: 'quote.pdf', sizeBytes: PDF.length }]);
     await waitFor(() => expect(storedFiles()).toEqual([]));
     expect(original.exists).toBe(true);
+  });
+
+  test('a document that cannot be read stops no other', async () => {
+    await openChat();
+    const assets = [
+      { uri: 'content://cloud/document/offline', name: 'brief.pdf', size: 900 },
+      { uri: provided(PDF).uri, name: 'quote.pdf', size: PDF.length },
+    ];
+    documentPicker.getDocumentAsync.mockResolvedValue({ assets });
+    await tap('Attach a file');
+    await sees(/brief\.pdf.*couldn't be copied/);
+    await sees('quote.pdf');
+    expect(storedFiles()).toEqual(['quote.pdf']);
+  });
+
+  test('a document that is too large is refused, uncopied if its size is known', async () => {
+    await openChat();
+    const copy = jest.spyOn(File.prototype, 'copy');
+    const bytes = Buffer.alloc(30 * 2 ** 20);
+    const assets = [
+      { uri: provided(bytes).uri, name: 'known.zip', size: bytes.length },
+      { uri: provided(bytes).uri, name: 'unknown.zip', size: null },
+    ];
+    documentPicker.getDocumentAsync.mockResolvedValue({ assets });
+    await tap('Attach a file');
+    await sees(/known\.zip.*too large.*unknown\.zip.*too large/);
+    expect(copy.mock.contexts.map(({ uri }) => uri)).toEqual([assets[1].uri]);
+    expect(storedFiles()).toEqual([]);
   });
 
   test('Save writes the file into the folder that was chosen', async () => {

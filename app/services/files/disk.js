@@ -47,9 +47,11 @@ export function openDisk({ userId, baseUrl, getToken, onUnauthorized }) {
     find,
     remove: async (copy) => erase(folderOf(copy)),
 
+    /** Gives the copy's size. */
     async keep(copy, picked) {
       prepare(copy);
       await new File(picked.uri).copy(fileOf(copy));
+      return fileOf(copy).size;
     },
 
     async uploadPart(copy) {

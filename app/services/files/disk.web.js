@@ -37,6 +37,7 @@ export function openDisk({ userId, api }) {
       // A picked File only points at the original, which may change or go.
       const bytes = await picked.blob.arrayBuffer();
       await set(nameOf(copy), new Blob([bytes], { type: copy.file.mimeType }), blobs);
+      return bytes.byteLength;
     },
 
     uploadPart: (copy) => get(nameOf(copy), blobs),

@@ -1,26 +1,20 @@
 import * as DocumentPicker from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { newId } from '../ids';
 import { present } from './present';
-
-/** A `content:` address is Android's for the original, which must never be disposed of. */
-async function temporaryCopy(uri) {
-  if (!uri.startsWith('content:')) return new File(uri);
-  const copy = new File(Paths.cache, newId());
-  await new File(uri).copy(copy);
-  return copy;
-}
 
 /**
  * A picked file is `{ uri, fileName, mimeType, sizeBytes, dispose }`. Either picker may give no
  * name, or the size of something else.
  */
-async function picked({ uri, mimeType }, name) {
-  const copy = await temporaryCopy(uri);
+function picked({ uri, mimeType, size }, name) {
+  // Android's address for the original, which must never be disposed of. Its size may be unknown.
+  if (uri.startsWith('content:'))
+    return { uri, fileName: name, mimeType, sizeBytes: size || null, dispose() {} };
+  const copy = new File(uri);
   return {
-    uri: copy.uri,
+    uri,
     fileName: /\.\w+$/.test(name) ? name : name + copy.extension,
     mimeType,
     sizeBytes: copy.size,
@@ -30,9 +24,7 @@ async function picked({ uri, mimeType }, name) {
 
 async function choose(picker, standInName, options) {
   const assets = (await present(() => picker(options)))?.assets ?? [];
-  return Promise.all(
-    assets.map((asset) => picked(asset, asset.fileName || asset.name || standInName)),
-  );
+  return assets.map((asset) => picked(asset, asset.fileName || asset.name || standInName));
 }
 
 /** Gives null if access to photos is denied. Access to some of them is enough. */

@@ -10,6 +10,9 @@ export const tooMany = (limit) =>
     ? 'One file can be attached. Zip several to send them together.'
     : `Up to ${limit} files can be sent at once.`;
 
+const notCopied = (name) =>
+  `“${name}” couldn't be copied. It may still be in the cloud, or this device may be out of space.`;
+
 /** An image that this device cannot decode shows as a card until the server has converted it. */
 const measure = (uri) =>
   new Promise((resolve) => {
@@ -31,19 +34,16 @@ export async function stageFiles(pickedFiles, { limit, room, onStaged, disk, sig
     const problem = fileProblem(claim) ?? (room() > 0 ? null : tooMany(limit));
     if (problem || signal.aborted) return problem;
 
-    const { fileName, sizeBytes } = claim;
+    const { fileName } = claim;
     const { mimeType } = claimedType(claim);
-    const file = { id: newId(), local: true, fileName, mimeType, sizeBytes };
-    const copy = copyName(file);
-    try {
-      await disk.keep(copy, picked);
-    } catch {
-      await disk.remove(copy).catch(() => {});
-      return `“${fileName}” couldn't be copied. This device may be out of space.`;
-    }
-    if (signal.aborted) await disk.remove(copy);
+    const copy = copyName({ id: newId(), local: true, fileName, mimeType });
+    const sizeBytes = await disk.keep(copy, picked).catch(() => null);
+    const file = { ...copy.file, sizeBytes };
+    // The size of a document in the cloud may be known only now.
+    const refusal = sizeBytes === null ? notCopied(fileName) : fileProblem(file);
+    if (refusal || signal.aborted) await disk.remove(copy).catch(() => {});
     else onStaged({ ...file, ...(isImage(file) ? await measure(await disk.find(copy)) : NO_SIZE) });
-    return null;
+    return refusal;
   }
 
   const refusals = new Set();
