@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useSession } from '../context/session';
-import { inboxQuery, refreshInbox } from '../services/push/inbox';
+import { inboxQuery, markRead } from '../services/push/inbox';
 import { useList } from './queries';
 
 /** The newest notifications, and `unreadCount`. */
@@ -16,9 +16,6 @@ export function useNotifications() {
 
 /** Its `mutate` takes ids, or nothing for all. */
 export function useMarkRead() {
-  const { api, queryClient } = useSession();
-  return useMutation({
-    mutationFn: (ids) => api.notifications.markRead(ids),
-    onSuccess: () => refreshInbox(queryClient),
-  });
+  const session = useSession();
+  return useMutation({ mutationFn: (ids) => markRead(session, ids) });
 }

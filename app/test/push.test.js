@@ -3,19 +3,21 @@ import { screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AppState } from 'react-native';
 import * as PushService from '../services/push/PushService';
+import { say } from './support/busyMarket';
 import { inviteToNewJob } from './support/invitations';
 import { launch, sees, signUp, tap } from './support/phone';
 import { createPushStandIn } from './support/pushStandIn';
 
 const PENDING = 'Accept to write a proposal, or reject it.';
 
+let client;
 let freelancer;
 let sendInvitation;
 
 beforeEach(async () => {
   jest.clearAllMocks();
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
-  const client = await signUp('client', 'Daniel Reed');
+  client = await signUp('client', 'Daniel Reed');
   freelancer = await signUp('freelancer', 'Ama Owusu');
   sendInvitation = () => inviteToNewJob(client, freelancer);
 });
@@ -27,6 +29,13 @@ const appGoes = (state) =>
 
 const tapOn = (content) => ({ notification: { request: { content } } });
 const alertAbout = ({ id }, userId) => tapOn({ data: { userId, type: 'invitation', refId: id } });
+
+function alertsShown() {
+  const dismissed = Notifications.dismissNotificationAsync.mock.calls.flat();
+  return Notifications.scheduleNotificationAsync.mock.calls
+    .map(([{ identifier }]) => identifier)
+    .filter((identifier) => !dismissed.includes(identifier));
+}
 
 /** Launches the app, and waits until the PushService has registered and caught up. */
 async function launchRegistered() {
@@ -61,6 +70,26 @@ test('behind another app, news is a system alert, which opens its subject', asyn
   appGoes('active');
   Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](tapOn(content));
   await sees(PENDING);
+});
+
+test("an alert leaves the phone's screen once its news is read in the app", async () => {
+  await launchRegistered();
+  appGoes('background');
+  await sendInvitation();
+  const { id: conversationId } = await client.http.post('/conversations', {
+    userId: freelancer.id,
+  });
+  await say(client, { conversationId, body: 'Are you free in May?' });
+  await waitFor(() => expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(2));
+
+  appGoes('active');
+  await tap(/^Notifications/);
+  await tap(/^Unread\. Daniel Reed invited you/);
+  await waitFor(() => expect(alertsShown()).toEqual([conversationId]));
+  await tap('Back');
+  await tap(/^Unread\..*message/);
+  await sees('Are you free in May?');
+  await waitFor(() => expect(alertsShown()).toEqual([]));
 });
 
 test('an alert that launches the app opens its subject, for its owner only', async () => {

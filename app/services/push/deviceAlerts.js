@@ -55,5 +55,6 @@ export const deviceAlerts = {
     return () => subscription.remove();
   },
 
+  dismiss: (refId) => Notifications.dismissNotificationAsync(refId),
   clear: () => Notifications.dismissAllNotificationsAsync(),
 };

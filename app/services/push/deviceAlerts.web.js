@@ -5,5 +5,6 @@ export const deviceAlerts = {
   askOnce: nothing,
   show: nothing,
   onTap: () => nothing,
+  dismiss: nothing,
   clear: nothing,
 };

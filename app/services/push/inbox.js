@@ -1,5 +1,6 @@
 import { EVENTS, SECOND } from '@freelancer-client-work/rules';
 import { markStale } from '../liveUpdates';
+import { deviceAlerts } from './deviceAlerts';
 
 // A lively chat would otherwise refetch the bell for every message.
 const CHAT_PAUSE = SECOND / 2;
@@ -10,7 +11,16 @@ export const inboxQuery = (api) => ({
   queryFn: () => api.notifications.list(),
 });
 
-export const refreshInbox = (queryClient) => markStale(queryClient, { queryKey: ['notification'] });
+const refreshInbox = (queryClient) => markStale(queryClient, { queryKey: ['notification'] });
+
+/** Marks the notifications with these `ids` read, or all of them, and dismisses their alerts. */
+export async function markRead({ api, queryClient }, ids) {
+  await api.notifications.markRead(ids);
+  const newest = queryClient.getQueryData(inboxQuery(api).queryKey)?.items ?? [];
+  for (const { id, refId } of newest) if (ids?.includes(id)) deviceAlerts.dismiss(refId);
+  if (!ids) deviceAlerts.clear();
+  await refreshInbox(queryClient);
+}
 
 export function followInbox({ userId, socket, queryClient, signal }) {
   let timer = null;
@@ -24,6 +34,10 @@ export function followInbox({ userId, socket, queryClient, signal }) {
   socket.on(EVENTS.notificationNew, () => refreshInbox(queryClient));
   socket.on(EVENTS.changed, ({ resource }) => resource === 'notification' && refreshSoon());
   socket.on(EVENTS.messageNew, ({ senderId }) => senderId !== userId && refreshSoon());
-  socket.on(EVENTS.messageRead, (mark) => mark.userId === userId && refreshSoon());
+  socket.on(EVENTS.messageRead, (mark) => {
+    if (mark.userId !== userId) return;
+    deviceAlerts.dismiss(mark.conversationId);
+    refreshSoon();
+  });
   signal.addEventListener('abort', () => clearTimeout(timer));
 }

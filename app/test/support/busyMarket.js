@@ -19,7 +19,7 @@ async function upload({ http }, fileName, bytes) {
   return (await http.post('/attachments', form)).id;
 }
 
-async function say({ token }, message) {
+export async function say({ token }, message) {
   const socket = createSocket({ baseUrl: serverUrl, getToken: () => token }).connect();
   const ack = await socket.emitWithAck('message:send', { id: randomUUID(), ...message });
   socket.disconnect();
