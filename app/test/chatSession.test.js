@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { createAuth } from '../services/session';
+import { credentials } from '../services/session/credentials';
 import { PASSWORD, signUp } from './support/phone';
 
 let auth;
@@ -60,4 +61,16 @@ test('after a 401, anyone else signing in wipes what was waiting', async () => {
   await session.chat.refreshList();
   await signIn(freelancer);
   expect(await everythingSaved()).not.toMatch(/half a thought|not yet sent/);
+});
+
+test('two sign-ins that are answered together open one session', async () => {
+  const client = await signUp('client', 'Daniel Reed');
+  const freelancer = await signUp('freelancer', 'Ama Owusu');
+  auth = createAuth();
+  const opened = new Set();
+  auth.subscribe(() => opened.add(auth.getState().session));
+  await Promise.all([signIn(client), signIn(freelancer)]);
+  for (const session of opened) session.close();
+
+  expect([...opened].map(({ getToken }) => getToken())).toEqual([await credentials.readToken()]);
 });

@@ -22,6 +22,7 @@ const wipe = (userId) => Promise.all([wipeStorage(userId), wipeFiles(userId)]);
 export function createAuth() {
   const state = createStore({ ready: false, session: null, ended: null });
   const { account } = createApi({ baseUrl: serverUrl });
+  let entering = null;
   let leaving = Promise.resolve();
 
   async function open(token, user) {
@@ -39,13 +40,19 @@ export function createAuth() {
     if (ownerOf(token) === lastUser) await open(token);
   }
 
-  async function enter({ token, user }) {
+  async function switchTo({ token, user }) {
     await leaving;
     const lastUser = await credentials.readLastUser();
     if (lastUser && lastUser !== user.id) await wipe(lastUser);
     await credentials.saveLastUser(user.id);
     await credentials.saveToken(token);
     await open(token, user);
+  }
+
+  /** On a slow link, Sign in and Sign up can both be waiting. The first answer counts. */
+  function enter(answer) {
+    if (!state.get().session) entering ??= switchTo(answer).finally(() => (entering = null));
+    return entering;
   }
 
   /** An expired session keeps its outbox and drafts, in case the same person signs in again. */
