@@ -20,13 +20,16 @@ const seemsOnline = ({ isConnected, isInternetReachable }) =>
 /** Keeps the app's idea of being online true, and reconnects the socket as soon as it can work. */
 export function watchNetwork({ socket, signal }) {
   let reachable = true;
+  let lastType;
   const publish = () => onlineManager.setOnline(socket.connected || reachable);
 
   const stop = NetInfo.addEventListener((state) => {
     const returned = !reachable && seemsOnline(state);
     reachable = seemsOnline(state);
-    // In airplane mode the socket would look alive until its heartbeat ran out.
-    if (state.type === 'none') socket.io.engine?.close();
+    // With its network gone, the socket would look alive until its heartbeat ran out.
+    const leftWifi = lastType === 'wifi' && state.type === 'cellular';
+    if (state.type === 'none' || leftWifi) socket.io.engine?.close();
+    lastType = state.type;
     // This skips the socket's wait between attempts.
     if (returned && !socket.connected) socket.disconnect().connect();
     publish();

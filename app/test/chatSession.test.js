@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { waitFor } from '@testing-library/react-native';
 import { createAuth } from '../services/session';
 import { credentials } from '../services/session/credentials';
@@ -73,4 +74,28 @@ test('two sign-ins that are answered together open one session', async () => {
   for (const session of opened) session.close();
 
   expect([...opened].map(({ getToken }) => getToken())).toEqual([await credentials.readToken()]);
+});
+
+test('leaving Wi-Fi, a message does not wait for the dead link to time out', async () => {
+  const client = await signUp('client', 'Daniel Reed');
+  const freelancer = await signUp('freelancer', 'Ama Owusu');
+  auth = createAuth();
+  const { chat, socket } = await signIn(client);
+  const { id } = await chat.startConversation({ userId: freelancer.id });
+  await waitFor(() => expect(socket.connected).toBe(true));
+  const drops = [];
+  socket.on('disconnect', (reason) => drops.push(reason));
+  const [report] = NetInfo.addEventListener.mock.lastCall;
+  const joins = (type) => report({ type, isConnected: true, isInternetReachable: true });
+
+  joins('wifi');
+  joins('wifi');
+  expect(socket.connected).toBe(true);
+  socket.io.engine.transport.ws.send = () => {};
+  await chat.thread(id).send({ body: 'On my way' });
+  joins('cellular');
+
+  await waitFor(() => expect(chat.unsentCount()).toBe(0));
+  expect(drops).toEqual(['forced close']);
+  expect((await freelancer.http.get(`/conversations/${id}`)).lastSeq).toBe(1);
 });
