@@ -1,4 +1,6 @@
 import { SECOND } from '@freelancer-client-work/rules';
+import { focusManager } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
 import { createFiles } from '../services/files';
 import { transfer } from '../services/files/transfer';
 import { createStorage } from '../services/storage';
@@ -29,6 +31,17 @@ test('the cache keeps 200 MB across restarts, and drops what was used longest ag
 
   await restarted.forget('9');
   expect(storedFiles()).not.toContain('9.zip');
+});
+
+test('a picture that was cut off behind another app loads on coming back', async () => {
+  const copy = openFiles().copyOf(large(1), { thumbnail: true });
+  fileSystem.downloadFileAsync.mockRejectedValueOnce(new Error('The connection was lost.'));
+  copy.show();
+  focusManager.setFocused(false);
+  await waitFor(() => expect(copy.get().error).toMatchObject({ code: 'unreachable' }));
+
+  focusManager.setFocused(true);
+  await waitFor(() => expect(copy.get().uri).toMatch(/thumbnail\.webp$/));
 });
 
 test('a name that is too long for the disk keeps its ends', async () => {

@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { ApiError } from '../../api/errors';
 import { createStore } from '../../utils/store';
 import { createBudget } from './budget';
@@ -115,10 +115,13 @@ export function createCopies({ disk, storage, signal }) {
     };
   }
 
-  const stopResuming = onlineManager.subscribe((online) => {
-    if (online) for (const copy of copies.values()) copy.resume();
-  });
-  signal.addEventListener('abort', stopResuming);
+  // A download is cut off by going offline, and by the app being suspended.
+  for (const manager of [onlineManager, focusManager]) {
+    const stop = manager.subscribe((isBack) => {
+      if (isBack) for (const copy of copies.values()) copy.resume();
+    });
+    signal.addEventListener('abort', stop);
+  }
 
   return {
     /** A store of `{ uri, progress, error }`, with `load`, `show`, `retry` and `cancel`. */
