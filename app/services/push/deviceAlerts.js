@@ -9,16 +9,6 @@ const ASKED = 'askedToAlert';
 // In Expo Go the library warns that remote push is missing, which this app does not use.
 LogBox.ignoreLogs([/expo-notifications.*Expo Go/]);
 
-// Under Control Centre or a system dialog the app still counts as in front, and would get no alert.
-Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
-});
-
 /** The system's own alerts, raised by the app itself while it runs behind another. */
 export const deviceAlerts = {
   async askOnce() {
