@@ -26,12 +26,12 @@ export function watchNetwork({ socket, signal }) {
   const stop = NetInfo.addEventListener((state) => {
     const returned = !reachable && seemsOnline(state);
     reachable = seemsOnline(state);
-    // With its network gone, the socket would look alive until its heartbeat ran out.
     const leftWifi = lastType === 'wifi' && state.type === 'cellular';
-    if (state.type === 'none' || leftWifi) socket.io.engine?.close();
     lastType = state.type;
-    // This skips the socket's wait between attempts.
-    if (returned && !socket.connected) socket.disconnect().connect();
+    // With its network gone, the socket would look alive until its heartbeat ran out.
+    if (state.type === 'none') socket.io.engine?.close();
+    // This skips the socket's wait between attempts, or for a link that Wi-Fi took with it.
+    if (leftWifi || (returned && !socket.connected)) socket.disconnect().connect();
     publish();
   });
 

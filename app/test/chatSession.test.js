@@ -76,6 +76,11 @@ test('two sign-ins that are answered together open one session', async () => {
   expect([...opened].map(({ getToken }) => getToken())).toEqual([await credentials.readToken()]);
 });
 
+function joins(type) {
+  const [report] = NetInfo.addEventListener.mock.lastCall;
+  report({ type, isConnected: true, isInternetReachable: true });
+}
+
 test('leaving Wi-Fi, a message does not wait for the dead link to time out', async () => {
   const client = await signUp('client', 'Daniel Reed');
   const freelancer = await signUp('freelancer', 'Ama Owusu');
@@ -85,8 +90,6 @@ test('leaving Wi-Fi, a message does not wait for the dead link to time out', asy
   await waitFor(() => expect(socket.connected).toBe(true));
   const drops = [];
   socket.on('disconnect', (reason) => drops.push(reason));
-  const [report] = NetInfo.addEventListener.mock.lastCall;
-  const joins = (type) => report({ type, isConnected: true, isInternetReachable: true });
 
   joins('wifi');
   joins('wifi');
@@ -96,6 +99,19 @@ test('leaving Wi-Fi, a message does not wait for the dead link to time out', asy
   joins('cellular');
 
   await waitFor(() => expect(chat.unsentCount()).toBe(0));
-  expect(drops).toEqual(['forced close']);
+  expect(drops).toEqual(['io client disconnect']);
   expect((await freelancer.http.get(`/conversations/${id}`)).lastSeq).toBe(1);
+});
+
+test('leaving Wi-Fi while connecting, the attempt does not run to its timeout', async () => {
+  auth = createAuth();
+  const { socket } = await signIn(await signUp('client', 'Daniel Reed'));
+  const failures = [];
+  socket.on('connect_error', ({ message }) => failures.push(message));
+  joins('wifi');
+  expect(socket.io.engine.readyState).toBe('opening');
+  joins('cellular');
+
+  await waitFor(() => expect(socket.connected).toBe(true));
+  expect(failures).toEqual([]);
 });
