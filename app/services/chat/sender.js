@@ -68,6 +68,7 @@ export function createSender(env, { outbox, uploads, onSent, onRefused }) {
   async function upload(item) {
     const end = begin(item.id);
     const outcome = await uploads.upload(item);
+    if (env.signal.aborted) return;
     // Unless the link or the server failed, its time does not count against the files that waited.
     if (!isRetryable(outcome?.error?.code)) {
       const waited = sending().filter((other) => waitsFor(other, item));
