@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useImperativeHandle, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 import { layout } from '../../styles/layout';
+import { ListCell } from '../common/ListCell';
 import { BetweenMessages, continues } from './Dividers';
 import { LatestButton } from './LatestButton';
 import { MessageRow } from './MessageRow';
@@ -66,6 +67,7 @@ export function Timeline({ ref, timeline: latest, unreadCount, actions }) {
         maintainVisibleContentPosition={FROM_BOTTOM}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={BetweenMessages}
         ListHeaderComponent={
           hasOlder ? (

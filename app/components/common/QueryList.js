@@ -6,6 +6,7 @@ import { colors, space } from '../../styles/tokens';
 import { toast } from '../../utils/toast';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { ListCell } from './ListCell';
 import { NotLoaded } from './NotLoaded';
 
 const NONE = [];
@@ -63,6 +64,7 @@ export function QueryList({ query, items, renderItem, header, empty, roomBelow =
       data={rows}
       renderItem={({ item }) => renderItem(item)}
       keyExtractor={keyOf}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={rows.length > 0 ? null : nothing}
