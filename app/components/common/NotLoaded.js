@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Announced } from './Announced';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
@@ -32,13 +33,15 @@ export function NotLoaded({ query, cards }) {
   if (query.error && !query.isFetching) {
     const action = { title: 'Try again', onPress: () => query.refetch() };
     return (
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
-        title="That didn't load"
-        text={query.error.message}
-        action={action}
-      />
+      <Announced text={query.error.message}>
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title="That didn't load"
+          text={query.error.message}
+          action={action}
+        />
+      </Announced>
     );
   }
   return <Skeleton cards={cards} />;

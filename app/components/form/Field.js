@@ -1,43 +1,37 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { colors, radius, size, space } from '../../styles/tokens';
-import { announceShown } from '../../utils/announce';
+import { Announced } from '../common/Announced';
 import { Text } from '../common/Text';
 
-function FieldError({ message }) {
-  useEffect(() => announceShown(message), [message]);
-  return (
-    <Text role="alert" variant="small" color="dangerDeep" style={layout.shrink}>
-      {message}
+/**
+ * The label above a control with `aside` opposite, and under it the error or else the hint. A `tall`
+ * control has its error above it, since the keyboard can cover its foot.
+ */
+export function Field({ label, hint, error, aside, tall, children }) {
+  const problem = Boolean(error) && (
+    <Announced text={error}>
+      <Text variant="small" color="dangerDeep">
+        {error}
+      </Text>
+    </Announced>
+  );
+  const advice = Boolean(hint) && (
+    <Text variant="small" color="muted">
+      {hint}
     </Text>
   );
-}
-
-/** The label above a control, and under it the error or else the hint. `aside` sits opposite them. */
-export function Field({ label, hint, error, aside, children }) {
   return (
     <View style={styles.field}>
-      <Text variant="label" color="secondary">
-        {label}
-      </Text>
+      <View style={styles.head}>
+        <Text variant="label" color="secondary" style={layout.shrink}>
+          {label}
+        </Text>
+        {aside}
+      </View>
+      {tall && problem}
       {children}
-      {Boolean(error || hint || aside) && (
-        <View style={styles.below}>
-          <View style={styles.remark}>
-            {error ? (
-              <FieldError message={error} />
-            ) : (
-              Boolean(hint) && (
-                <Text variant="small" color="muted">
-                  {hint}
-                </Text>
-              )
-            )}
-          </View>
-          {aside}
-        </View>
-      )}
+      {problem && !tall ? problem : advice}
     </View>
   );
 }
@@ -53,13 +47,13 @@ export function InputBox({ focused, invalid, children }) {
 
 const styles = StyleSheet.create({
   field: { gap: space.xs + space.xxs },
-  below: {
+  head: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
+    alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: space.sm,
   },
-  remark: { flexGrow: 1, flexShrink: 1 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

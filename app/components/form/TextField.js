@@ -27,6 +27,7 @@ export function TextField({ control, name, label, hint, icon, counted, ...props 
       label={label}
       hint={hint}
       error={fieldState.error?.message}
+      tall={Boolean(props.lines)}
       aside={counted && <Counter text={text} {...counted} />}
     >
       <Input
