@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { focus } from '../../styles/focus';
 import { size } from '../../styles/tokens';
 import { keyProps } from './keyProps';
 
@@ -8,7 +9,7 @@ export function Tap({ label, style, ...props }) {
     <Pressable
       role="button"
       aria-label={label}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.target, focus.ring, style, pressed && styles.pressed]}
       {...keyProps(props)}
       {...props}
     />

@@ -31,6 +31,8 @@ export function useConfirm() {
       onDismiss={onDismiss}
     >
       <ScrollView
+        // It takes a browser's first focus, so that a second Enter does not agree.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         style={styles.dialog}
         contentContainerStyle={styles.content}

@@ -23,7 +23,7 @@ export function ImageAttachment({ file, transfer, ...press }) {
     <View
       style={[styles.frame, { width: thumbnailWidth(file), aspectRatio: thumbnailRatio(file) }]}
     >
-      <Tap label={`Open image ${file.fileName}`} style={layout.fill} {...press}>
+      <Tap label={`Open image ${file.fileName}`} style={styles.picture} {...press}>
         <Thumbnail file={file} copyOf={copyOf} />
         <View style={[styles.expand, layout.centred]}>
           <Icon name="expand-outline" size={size.iconSmall} color="onBrand" />
@@ -45,7 +45,9 @@ export function ImageAttachment({ file, transfer, ...press }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { maxWidth: '100%', borderRadius: radius.card, overflow: 'hidden' },
+  frame: { maxWidth: '100%' },
+  // Clipped here and not by the frame, which would hide its focus ring.
+  picture: { flex: 1, borderRadius: radius.card, overflow: 'hidden' },
   expand: {
     position: 'absolute',
     top: space.sm,
@@ -60,6 +62,8 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     paddingLeft: space.md,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
     backgroundColor: colors.shade,
   },
 });

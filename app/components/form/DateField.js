@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { IconButton } from '../common/IconButton';
 import { DatePicker } from './DatePicker';
@@ -7,10 +8,11 @@ import { Field, InputBox } from './Field';
 export function DateField({ control, name, label, hint }) {
   const { field, fieldState } = useController({ control, name });
   const { value, onChange } = field;
+  const [focused, setFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <InputBox invalid={fieldState.invalid}>
-        <DatePicker label={label} value={value} onChange={onChange} />
+      <InputBox focused={focused} invalid={fieldState.invalid}>
+        <DatePicker label={label} value={value} onChange={onChange} onFocusChange={setFocused} />
         {Boolean(value) && (
           <IconButton
             icon="close-circle"

@@ -2,7 +2,7 @@ import { colors, size, space, type } from '../../styles/tokens';
 import { toCalendarDate } from '../../utils/dates';
 import { useNow } from '../../utils/useNow';
 
-export function DatePicker({ label, value, onChange }) {
+export function DatePicker({ label, value, onChange, onFocusChange }) {
   return (
     <input
       type="date"
@@ -10,6 +10,8 @@ export function DatePicker({ label, value, onChange }) {
       min={toCalendarDate(useNow())}
       value={value ?? ''}
       onChange={({ target }) => onChange(target.value || null)}
+      onFocus={() => onFocusChange(true)}
+      onBlur={() => onFocusChange(false)}
       style={{ ...style, color: value ? colors.text : colors.muted }}
     />
   );

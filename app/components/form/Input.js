@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import { focus } from '../../styles/focus';
 import { colors, size, space, type } from '../../styles/tokens';
 import { InputBox } from './Field';
 
@@ -24,7 +25,7 @@ export function Input({ label, invalid, start, end, lines, onBlur, ...props }) {
           setFocused(false);
           onBlur?.();
         }}
-        style={[styles.input, tall]}
+        style={[styles.input, focus.room, tall]}
         {...props}
       />
       {end}

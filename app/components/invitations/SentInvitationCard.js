@@ -31,7 +31,7 @@ export function SentInvitationCard({ invitation, now, onPress, children }) {
   const roomy = useRoomyText();
   const rejected = stage === 'rejected';
   return (
-    <Card>
+    <Card role="group" aria-label={freelancer.displayName}>
       <Tap style={layout.stack} onPress={onPress}>
         <PersonRow name={freelancer.displayName} detail={detail.filter(Boolean).join(' · ')}>
           <Badge {...badgeOf(invitation, 'client', now)} />
