@@ -95,6 +95,9 @@ export const type = {
   tab: style(11, 14, 'semibold'),
 };
 
+/** How far large text may grow in a bar that stays on screen. */
+export const BAR_TEXT_SCALE = 1.3;
+
 export const shadows = {
   card: '0 2px 8px rgba(30, 58, 110, 0.05)',
   raised: '0 6px 18px rgba(21, 44, 79, 0.22)',

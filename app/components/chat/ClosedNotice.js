@@ -2,6 +2,7 @@ import { CLOSED_NOTICES } from '@freelancer-client-work/rules';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
+import { useRoomyText } from '../../styles/useRoomyText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -12,9 +13,9 @@ import { Quote } from './Quote';
 export function ClosedNotice({ reason, draft, onCopy, onUnblock }) {
   return (
     <View style={styles.notice}>
-      <View role="alert" style={layout.wideRow}>
+      <View role="alert" style={[layout.wrap, layout.wideRow]}>
         <Icon name="lock-closed-outline" color="secondary" />
-        <Text color="secondary" style={layout.fill}>
+        <Text color="secondary" style={useRoomyText()}>
           {CLOSED_NOTICES[reason]}
         </Text>
         {reason === 'blocked_by_you' && (

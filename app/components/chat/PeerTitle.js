@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
-import { size } from '../../styles/tokens';
+import { BAR_TEXT_SCALE, size } from '../../styles/tokens';
 import { Avatar } from '../common/Avatar';
 import { Text } from '../common/Text';
 
@@ -15,7 +15,7 @@ export function PeerTitle({ name, detail, typing }) {
           aria-level={1}
           variant="heading"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           style={{ textAlign: 'left' }}
         >
           {name}
@@ -23,7 +23,7 @@ export function PeerTitle({ name, detail, typing }) {
         <Text
           variant={typing ? 'tag' : 'caption'}
           color={typing ? 'action' : 'muted'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
         >
           {typing ? 'typing…' : detail}
         </Text>

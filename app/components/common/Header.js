@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/layout';
-import { colors, size, space } from '../../styles/tokens';
+import { BAR_TEXT_SCALE, colors, size, space } from '../../styles/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -14,7 +14,7 @@ export function HeaderTitle({ children }) {
       variant="header"
       centred
       numberOfLines={1}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={BAR_TEXT_SCALE}
     >
       {children}
     </Text>
@@ -39,10 +39,15 @@ export function Header({ title, middle, end, onBack, offline, covered }) {
       {offline && (
         <View role="alert" accessible style={styles.offline}>
           <Icon name="cloud-offline-outline" size={size.iconSmall} color="pending" />
-          <Text variant="tag" color="pending">
+          <Text variant="tag" color="pending" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             Offline
           </Text>
-          <Text variant="caption" color="pending" style={layout.shrink}>
+          <Text
+            variant="caption"
+            color="pending"
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            style={layout.shrink}
+          >
             Showing what was last saved
           </Text>
         </View>

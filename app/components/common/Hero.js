@@ -21,14 +21,23 @@ function Fact({ icon, label, value }) {
   );
 }
 
-/** The navy head of a screen. `badges` go above the title; `facts` are `{ icon, label, value }`. */
-export function Hero({ badges, title, subtitle, facts, children }) {
+/**
+ * The navy head of a screen. `badges` go above the title; `facts` are `{ icon, label, value }`.
+ * Above a list it is `brief`, so that a long title leaves the first row in view.
+ */
+export function Hero({ badges, title, subtitle, facts, brief, children }) {
   return (
     <LinearGradient colors={brandGradient} {...CORNER_TO_CORNER} style={styles.hero}>
       <View style={styles.circle} />
       {badges && <View style={layout.wrap}>{badges}</View>}
       <View style={layout.tight}>
-        <Text role="heading" aria-level={2} variant="hero" color="onBrand">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="hero"
+          color="onBrand"
+          numberOfLines={brief ? 2 : 0}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && <Text color="onBrandMuted">{subtitle}</Text>}

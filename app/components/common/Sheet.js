@@ -52,11 +52,14 @@ function Panel({ visible, title, subtitle, footer, onClose, children }) {
           </View>
         </View>
       </GestureDetector>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, footer && styles.aboveFooter]}
+      >
         {Boolean(subtitle) && <Text color="secondary">{subtitle}</Text>}
         {children}
       </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={[layout.divided, styles.footer]}>{footer}</View>}
     </Animated.View>
   );
 }
@@ -93,5 +96,6 @@ const styles = StyleSheet.create({
   },
   title: { marginVertical: space.sm },
   content: { gap: space.md, paddingHorizontal: space.lg },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.lg },
+  aboveFooter: { paddingBottom: space.lg },
+  footer: { gap: space.sm, paddingHorizontal: space.lg },
 });

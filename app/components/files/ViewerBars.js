@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/layout';
-import { colors, radius, space } from '../../styles/tokens';
+import { BAR_TEXT_SCALE, colors, radius, space } from '../../styles/tokens';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
@@ -18,10 +18,22 @@ export function ViewerHeader({ file, place, handOffs, onHandOff, onClose }) {
       <StatusBar style="light" />
       <IconButton icon="close" label="Close image" color="onBrand" onPress={onClose} />
       <View style={layout.fill}>
-        <Text role="heading" aria-level={2} variant="heading" color="onBrand" numberOfLines={1}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          color="onBrand"
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
           {file.fileName}
         </Text>
-        <Text variant="caption" color="onBrandMuted" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="onBrandMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
           {[place, `${file.width} × ${file.height}`, formatSize(file.sizeBytes)]
             .filter(Boolean)
             .join(' · ')}

@@ -6,7 +6,7 @@ import { Hero } from '../common/Hero';
 import { JOB_BADGES } from './wording';
 
 /** `facts` replace the usual three. */
-export function JobHero({ job, facts }) {
+export function JobHero({ job, facts, brief }) {
   const now = useNow();
   const usual = [
     { icon: 'cash-outline', label: 'Budget', value: formatPrice(job.budget, job) },
@@ -19,6 +19,7 @@ export function JobHero({ job, facts }) {
     <Hero
       badges={<Badge icon="pricetag-outline" label={BUDGET_TYPES[job.budgetType]} />}
       title={job.title}
+      brief={brief}
       facts={facts ?? usual}
     />
   );

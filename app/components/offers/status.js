@@ -18,13 +18,13 @@ export function offerBanner(state, role, { client, freelancer, reason, expiresAt
       tone: 'success',
       icon: 'checkmark-circle',
       title: 'Offer accepted',
-      text: 'The work goes on in its contract.',
+      text: 'The work carries on in your contract.',
     },
     declined: {
       tone: 'danger',
       icon: 'close-circle',
       title: 'Offer declined',
-      text: reason ? `“${reason}”` : 'No reason was given.',
+      text: reason ? `“${reason}”` : 'No reason given.',
     },
     withdrawn: {
       tone: 'neutral',

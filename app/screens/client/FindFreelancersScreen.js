@@ -30,7 +30,7 @@ export function FindFreelancersScreen({ route, navigation }) {
 
   const header = ({ title, invitationCount }) => (
     <>
-      <Hero title={title}>
+      <Hero brief title={title}>
         <SearchField label="Name, title or skill" value={search} onChangeText={setSearch} />
       </Hero>
       <SectionTitle title="Best match first">

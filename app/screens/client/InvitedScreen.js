@@ -31,7 +31,9 @@ export function InvitedScreen({ route, navigation }) {
     <>
       <QueryList
         query={useInvitations({ jobId })}
-        header={job && <Hero title={job.title} subtitle="Answers appear here as they come." />}
+        header={
+          job && <Hero brief title={job.title} subtitle="Answers appear here as they come." />
+        }
         empty={EMPTY}
         renderItem={(invitation) => (
           <SentInvitationCard invitation={invitation} now={now} onPress={() => open(invitation)}>

@@ -14,7 +14,7 @@ export function JobProposalsScreen({ route, navigation }) {
   return (
     <QueryList
       query={useProposals({ jobId })}
-      header={job && <JobHero job={job} />}
+      header={job && <JobHero brief job={job} />}
       empty={{
         icon: 'document-text-outline',
         title: open ? 'No proposals yet' : 'No proposals',

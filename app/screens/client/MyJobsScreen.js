@@ -19,6 +19,7 @@ export function MyJobsScreen({ navigation }) {
         query={jobs}
         header={
           <Hero
+            brief
             title={me ? `Hello, ${me.displayName}` : 'Hello'}
             subtitle="Post a job, invite the people you like, and hire."
           />
@@ -34,7 +35,8 @@ export function MyJobsScreen({ navigation }) {
           icon: 'briefcase-outline',
           title: 'No jobs yet',
           text: 'Say what you need, and freelancers can send you proposals.',
-          action: { title: 'Post your first job', onPress: post },
+          // Small, to stay clear of the floating button on a narrow phone.
+          action: { title: 'Post your first job', small: true, onPress: post },
         }}
         roomBelow={FLOATING_BUTTON_ROOM}
       />
