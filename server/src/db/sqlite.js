@@ -1,5 +1,4 @@
 import { join } from 'node:path';
-import Database from 'better-sqlite3';
 import {
   CompiledQuery,
   Kysely,
@@ -9,19 +8,8 @@ import {
   SqliteDriver,
   SqliteQueryCompiler,
 } from 'kysely';
+import { connect } from './sqliteConnection.js';
 import { sqliteText } from './sqliteText.js';
-
-const PRAGMAS = [
-  'journal_mode = WAL',
-  'synchronous = FULL',
-  'foreign_keys = ON',
-  'secure_delete = FAST',
-  'cache_size = -32768',
-  // A statement that writes many rows would otherwise keep its undo log in a file.
-  'temp_store = MEMORY',
-  'wal_autocheckpoint = 2000',
-];
-const KEPT_STATEMENTS = 500;
 
 class Driver extends SqliteDriver {
   // Taking the write lock up front lets an operator's command wait its turn instead of failing.
@@ -41,23 +29,6 @@ class Adapter extends SqliteAdapter {
   get supportsTransactionalDdl() {
     return true;
   }
-}
-
-function connect(file) {
-  const connection = new Database(file);
-  for (const pragma of PRAGMAS) connection.pragma(pragma);
-  const statements = new Map();
-  return {
-    prepare(text) {
-      if (statements.size > KEPT_STATEMENTS) statements.clear();
-      if (!statements.has(text)) statements.set(text, connection.prepare(text));
-      return statements.get(text);
-    },
-    close: () => connection.close(),
-    get inTransaction() {
-      return connection.inTransaction;
-    },
-  };
 }
 
 export const sqliteFile = (dataDir) => join(dataDir, 'marketplace.sqlite');
