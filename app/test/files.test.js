@@ -134,9 +134,9 @@ test('a document is downloaded once, and previewed or shared under its name', as
   await tap('Save or share 見積書 v2.pdf');
   await tap(Platform.select({ ios: /Share or save$/, android: /Share$/ }));
   await waitFor(() => expect(sharing.shareAsync).toHaveBeenCalledTimes(2));
-  expect(sharing.shareAsync.mock.lastCall).toMatchObject([
+  expect(sharing.shareAsync.mock.lastCall).toEqual([
     copy.uri,
-    { mimeType: 'application/pdf' },
+    { mimeType: Platform.select({ android: 'application/pdf' }), dialogTitle: copy.name },
   ]);
 
   expect(fileSystem.downloadFileAsync).toHaveBeenCalledTimes(1);

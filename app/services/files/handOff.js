@@ -3,8 +3,11 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { present } from './present';
 
-const share = (uri, { fileName, mimeType }) =>
-  present(() => shareAsync(uri, { mimeType, dialogTitle: fileName }));
+function share(uri, file) {
+  // Given a type, iOS would add that type's own extension: photo.jpg.jpeg.
+  const mimeType = Platform.select({ android: file.mimeType });
+  return present(() => shareAsync(uri, { mimeType, dialogTitle: file.fileName }));
+}
 
 async function preview(uri, file) {
   const copy = new File(uri);
