@@ -1,6 +1,6 @@
 import { startChat } from '../../server/test/support/chat.js';
 import { OLD_OFFICE, pdf, png, zip } from '../../server/test/support/files.js';
-import { upload } from '../../server/test/support/samples.js';
+import { invite, postJob, upload } from '../../server/test/support/samples.js';
 import { sayMany } from './support/chat.js';
 import { attach, expectPicture, save, storedFiles } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
@@ -12,6 +12,10 @@ async function send(person, files) {
     messages.push(await person.say({ attachmentId: (await upload(person, ...file)).id }));
   return messages;
 }
+
+// The PushService notes this once the socket has connected.
+const hearsNews = ({ page }) =>
+  page.waitForFunction(() => Object.keys(localStorage).join().includes('push/'));
 
 test('a thumbnail that comes late moves nothing', async ({ market, open }) => {
   const { id, client, freelancer } = await startChat(market);
@@ -170,11 +174,25 @@ test('on the Files page, a new message in that conversation gets its banner', as
   const { id, client, freelancer } = await startChat(market);
   const daniel = await open(client, `messages/${id}/files`);
   await daniel.sees('No images yet');
-  // The PushService notes this once the socket has connected.
-  await daniel.page.waitForFunction(() => Object.keys(localStorage).join().includes('push/'));
+  await hearsNews(daniel);
   await freelancer.say('One more thing');
   await daniel.alert('One more thing').click();
   await expect(daniel.field('Message')).toBeVisible();
+});
+
+test('a banner over an open image leads to its screen, and the image closes', async ({
+  market,
+  open,
+}) => {
+  const { id, client, freelancer } = await startChat(market);
+  await send(client, { 'sketch.png': await png(300, 200) });
+  const ama = await open(freelancer, `messages/${id}`);
+  await ama.tap('Open image sketch.png');
+  await hearsNews(ama);
+  await invite(client, await postJob(client), freelancer);
+  await ama.dialog().getByRole('alert').click();
+  await expect(ama.dialog()).toBeHidden();
+  await expect(ama.button('Accept')).toBeVisible();
 });
 
 test('the Files page has images in a grid and documents in a list', async ({ market, open }) => {

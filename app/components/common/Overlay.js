@@ -1,5 +1,3 @@
-import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -8,16 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space } from '../../styles/tokens';
 import { DoubleTapShield } from './DoubleTapShield';
 import { ToastHost } from './ToastHost';
+import { useCloseOnBlur } from './useCloseOnBlur';
 
 /** The modal layer under sheets and dialogs. A tap outside, Escape and Android's Back close it. */
 export function Overlay({ visible, label, place, onClose, onDismiss, children }) {
   const { top, bottom } = useSafeAreaInsets();
-  const navigation = use(NavigationContext);
-  // A tapped banner or alert opens another screen, which a modal would go on covering.
-  useEffect(
-    () => (visible ? navigation?.addListener('blur', onClose) : undefined),
-    [navigation, visible, onClose],
-  );
+  useCloseOnBlur(onClose, visible);
 
   return (
     <Modal

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size } from '../../styles/tokens';
 import { ToastHost } from '../common/ToastHost';
+import { useCloseOnBlur } from '../common/useCloseOnBlur';
 import { Pager } from './Pager';
 import { useShownCopy } from './useShownCopy';
 import { ViewerFooter, ViewerHeader } from './ViewerBars';
@@ -21,6 +22,7 @@ function Reader({ file, uri, top, bottom }) {
     >
       <Image
         source={{ uri }}
+        accessible
         accessibilityLabel={file.fileName}
         cachePolicy="none"
         style={{ width: '100%', aspectRatio: file.width / file.height }}
@@ -31,6 +33,7 @@ function Reader({ file, uri, top, bottom }) {
 
 /** Full-screen images. Each shows as its thumbnail until it has come in full. */
 export function Viewer({ images, start, files, onHandOff, onClose }) {
+  useCloseOnBlur(onClose);
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(start);
   const [fitted, setFitted] = useState(false);
