@@ -1,5 +1,5 @@
 import { startChat } from '../../server/test/support/chat.js';
-import { COVER_LETTER } from '../../server/test/support/samples.js';
+import { COVER_LETTER, postJob } from '../../server/test/support/samples.js';
 import { withChat } from './support/chat.js';
 import { expect, test } from './support/fixtures.js';
 import { invited } from './support/invited.js';
@@ -130,4 +130,18 @@ test('a message is opened, answered and followed by a file, by keyboard', async 
     { body: 'Inter', replyTo: { excerpt: 'Which typeface?' } },
     { attachment: { fileName: 'Notes.txt' } },
   ]);
+});
+
+test('Tab follows a long list in order, though its rows are reused', async ({ open, market }) => {
+  const client = await market.client();
+  const titles = Array.from({ length: 18 }, (_, i) => `Poster number ${i + 10}`);
+  for (const title of titles) await postJob(client, { title });
+  const daniel = byKeyboard(await open(client, '', DESKTOP));
+  const [newest, ...older] = titles.toReversed().map((title) => daniel.button(new RegExp(title)));
+  await daniel.reach(newest);
+  for (const card of older) {
+    await expect(card).toBeAttached();
+    await daniel.keyboard.press('Tab');
+    await expect(card).toBeFocused();
+  }
 });

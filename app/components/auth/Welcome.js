@@ -17,7 +17,12 @@ export function Welcome({ title, subtitle, other, children }) {
       <Screen contentStyle={styles.page}>
         <View style={styles.head}>
           <View style={styles.halo}>
-            <Image source={LOGO} accessibilityLabel="Freelancer Client Work" style={styles.logo} />
+            <Image
+              source={LOGO}
+              accessible
+              accessibilityLabel="Freelancer Client Work"
+              style={styles.logo}
+            />
           </View>
           <Text role="heading" aria-level={1} variant="display" centred>
             {title}

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/layout';
 import { BAR_TEXT_SCALE, colors, radius, space } from '../../styles/tokens';
+import { useNews } from '../../utils/useNews';
+import { useStore } from '../../utils/useStore';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { ProgressBar } from './Progress';
-import { useStore } from '../../utils/useStore';
 import { describeTransfer, HAND_OFFS } from './wording';
 
 export function ViewerHeader({ file, place, handOffs, onHandOff, onClose }) {
@@ -57,6 +58,7 @@ export function ViewerFooter({ file, copy, fit }) {
   const { progress, error } = useStore(copy);
   const paddingBottom = useSafeAreaInsets().bottom + space.lg;
   const transfer = progress !== null && { verb: 'Downloading', progress };
+  useNews(error?.message);
   if (!transfer && !error && !fit) return null;
 
   return (
