@@ -5,9 +5,9 @@ import { colors, space } from './tokens';
 export const layout = StyleSheet.create({
   // Without the minimum, a browser lets one long word push its neighbours out of the row.
   fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   // In a wrapping row, what does not fit beside these words moves below them.
   roomy: { flex: 1, minWidth: '65%' },
-  shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wideRow: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },

@@ -15,6 +15,16 @@ function smallTargets([selector, least]) {
     .map((control) => control.ariaLabel ?? control.textContent);
 }
 
+/** The texts that run off the side of the window, outside any row that scrolls sideways. */
+function spilledTexts() {
+  const scrolls = (box) =>
+    box && (getComputedStyle(box).overflowX === 'auto' || scrolls(box.parentElement));
+  return [...document.querySelectorAll('[dir=auto]')]
+    .filter((text) => text.checkVisibility() && !text.closest('[aria-hidden=true]'))
+    .filter((text) => text.getBoundingClientRect().right > window.innerWidth && !scrolls(text))
+    .map((text) => text.textContent);
+}
+
 /** One person's phone, in the words of what they see. Names match whole unless given as a RegExp. */
 export function phoneOn(page, area = page) {
   const role = (kind) => (name) =>
@@ -44,7 +54,7 @@ export function phoneOn(page, area = page) {
     },
     setOffline: (offline) => page.context().setOffline(offline),
 
-    /** Checks that what is on screen is accessible. With SHOTS set to a folder, saves its picture. */
+    /** Checks that the screen is accessible and fits. With SHOTS set to a folder, saves its picture. */
     async inspect(name) {
       if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
       if (process.env.SHOTS)
@@ -58,6 +68,7 @@ export function phoneOn(page, area = page) {
       expect.soft(problems, `axe on ${name}`).toEqual([]);
       const small = await page.evaluate(smallTargets, [CONTROLS, TOUCH_TARGET]);
       expect.soft(small, `small touch targets on ${name}`).toEqual([]);
+      expect.soft(await page.evaluate(spilledTexts), `spilled text on ${name}`).toEqual([]);
     },
   };
   return phone;
