@@ -6,6 +6,8 @@ const SHOWN_FOR = { success: 3000, notice: 5000, error: 6000 };
 let current = null;
 
 function show(type, text, { detail, icon, onPress, about } = {}) {
+  // Showing alone leaves the last toast's timer running until the next render, and it may fire.
+  hideToast();
   const toast = { type, text1: text, text2: detail, props: { icon, onPress } };
   current = { toast, about, until: Date.now() + SHOWN_FOR[type] };
   resumeToast();
