@@ -84,6 +84,15 @@ for (const [role, screensOf] of Object.entries(SCREENS)) {
   });
 }
 
+test('On a small phone, a list that is still loading is accessible', async ({ market, open }) => {
+  const small = { viewport: { width: 320, height: 568 } };
+  const phone = await open(await market.client(), 'favicon.ico', small);
+  await phone.page.route(isApi, () => {});
+  await phone.page.goto(`${market.url}/app/my-jobs`);
+  await expect(phone.page.getByRole('progressbar')).toBeVisible();
+  await phone.inspect('my-jobs-loading-320');
+});
+
 test('A link to something that is gone offers the way back', async ({ market, open }) => {
   const phone = await open(await market.freelancer(), `jobs/${randomUUID()}`);
   await phone.sees('That job could not be found.');

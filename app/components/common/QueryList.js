@@ -64,6 +64,8 @@ export function QueryList({ query, items, renderItem, header, empty, roomBelow =
       data={rows}
       renderItem={({ item }) => renderItem(item)}
       keyExtractor={keyOf}
+      // With no row to focus, a keyboard could not scroll it.
+      tabIndex={rows.length > 0 ? undefined : 0}
       CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
