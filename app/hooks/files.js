@@ -1,3 +1,4 @@
+import { LARGEST_PAGE } from '@freelancer-client-work/rules';
 import { useSyncExternalStore } from 'react';
 import { useSession } from '../context/session';
 import { useList } from './queries';
@@ -6,14 +7,13 @@ export { useSingleAttachment } from './useSingleAttachment';
 export { useStagedFiles } from './useStagedFiles';
 
 const NO_TIMELINE = { subscribe: () => () => {}, get: () => ({ entries: [] }) };
-const PAGE = 100;
 
 const hasImage = ({ attachment }) => Boolean(attachment?.width);
 
 /** The messages of a conversation that have a file, newest first. */
 export function useConversationFiles(id, options) {
   const { chat } = useSession();
-  const fetchPage = ({ cursor }) => chat.thread(id).fetchFiles({ cursor, limit: PAGE });
+  const fetchPage = ({ cursor }) => chat.thread(id).fetchFiles({ cursor, limit: LARGEST_PAGE });
   return useList('file', fetchPage, { id }, { staleTime: 0, ...options });
 }
 

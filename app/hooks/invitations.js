@@ -1,4 +1,4 @@
-import { invitationState } from '@freelancer-client-work/rules';
+import { invitationState, LARGEST_PAGE } from '@freelancer-client-work/rules';
 import { useEffect } from 'react';
 import { useInFront } from '../context/inFront';
 import { useSession } from '../context/session';
@@ -7,7 +7,7 @@ import { useAction, useList, useRecord } from './queries';
 import { useOnline } from './useOnline';
 
 // The tab's badge counts these, up to 99.
-const LIVE = { status: 'live', limit: 100 };
+const LIVE = { status: 'live', limit: LARGEST_PAGE };
 
 export const useInvitations = (params, options) =>
   useList('invitation', useSession().api.invitations.list, params, options);

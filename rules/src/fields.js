@@ -5,6 +5,7 @@ import { formatCount, skillKey, textLength } from './text.js';
 
 const SKILL_LENGTH = 50;
 export const SEARCH_LENGTH = 200;
+export const LARGEST_PAGE = 100;
 
 // PostgreSQL refuses NUL, and half a surrogate pair would come back from either engine changed.
 // eslint-disable-next-line no-control-regex

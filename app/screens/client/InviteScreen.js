@@ -3,6 +3,7 @@ import {
   INVITATION_LIFETIME,
   INVITATION_MESSAGE,
   invitationForm,
+  LARGEST_PAGE,
   openingMessage,
 } from '@freelancer-client-work/rules';
 import { useNavigation } from '@react-navigation/native';
@@ -102,7 +103,7 @@ function InviteForm({ freelancer, jobs, jobId }) {
 
 export function InviteScreen({ route }) {
   const { freelancerId, jobId } = route.params;
-  const jobs = useMyJobs({ status: 'open', freelancerId, limit: 100 });
+  const jobs = useMyJobs({ status: 'open', freelancerId, limit: LARGEST_PAGE });
   return (
     <QueryScreen query={useFreelancer(freelancerId)}>
       {(freelancer) => (

@@ -1,6 +1,6 @@
+import { LARGEST_PAGE } from '@freelancer-client-work/rules';
 import { lastSeq } from './run.js';
 
-export const LARGEST_PAGE = 100;
 /** With more entries than this to fetch, starting again from the newest page is quicker. */
 const FAR_BEHIND = 300;
 

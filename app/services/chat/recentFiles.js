@@ -1,5 +1,4 @@
-import { canDeleteMessage, HOUR } from '@freelancer-client-work/rules';
-import { LARGEST_PAGE } from './catchUp.js';
+import { canDeleteMessage, HOUR, LARGEST_PAGE } from '@freelancer-client-work/rules';
 import { oneAtATime } from './timing.js';
 
 // The phone's clock may be ahead of the server's.

@@ -1,4 +1,5 @@
-import { fetchMissed, LARGEST_PAGE } from './catchUp.js';
+import { LARGEST_PAGE } from '@freelancer-client-work/rules';
+import { fetchMissed } from './catchUp.js';
 import { deletedBy, erase, extend, firstSeq, lastSeq, touches } from './run.js';
 import { oneAtATime } from './timing.js';
 

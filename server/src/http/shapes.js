@@ -1,8 +1,8 @@
 // The parts that request and response schemas share. A response holds only what its schema names.
+import { LARGEST_PAGE } from '@freelancer-client-work/rules';
 import { z } from 'zod';
 
 const DEFAULT_PAGE = 20;
-const LARGEST_PAGE = 100;
 
 export const uuid = z.string().meta({ format: 'uuid' });
 export const time = z.string().meta({ description: 'ISO 8601, UTC' });
