@@ -16,6 +16,10 @@ const without = (list, id) => ({
   })),
 });
 
+/** A deleted file's name and caption must not stay in the list that is saved for offline use. */
+export const unlistFile = (queryClient, messageId) =>
+  queryClient.setQueriesData(FILES, (list) => list && without(list, messageId));
+
 /**
  * Marks queries stale after news. The library lets a first load, or a covered screen's, run on
  * and calls its answer fresh though it may predate the news, so those are marked again afterwards.
@@ -49,8 +53,7 @@ export function followChanges({ socket, queryClient }) {
   });
 
   socket.on(EVENTS.messageNew, ({ attachmentId, targetId }) => {
-    // Its name and caption must not stay in the list that is saved for offline use.
-    if (targetId) queryClient.setQueriesData(FILES, (list) => list && without(list, targetId));
+    if (targetId) unlistFile(queryClient, targetId);
     if (attachmentId || targetId) markStale(queryClient, FILES);
   });
 

@@ -39,6 +39,7 @@ test('so does one made while the app was closed, in a conversation that it has n
   phone.clock.shift(48 * HOUR);
   await phone.launch();
   await becomes(() => phone.files.forgotten, [regretted.attachmentId]);
+  assert.deepEqual(phone.unlisted, [regretted.id]);
 });
 
 test('so does one of a message that has since dropped out of what is saved', async (t) => {

@@ -14,7 +14,7 @@ import { createUploads } from './uploads.js';
 /**
  * One person's chat. The database is the truth, the socket only makes it prompt, and the outbox
  * holds what the server has not confirmed. docs/chat.md has the design and what screens can call.
- * `parts` are `{ userId, api, socket, storage, files, newId }`.
+ * `parts` are `{ userId, api, socket, storage, files, newId, onFileDeleted(messageId) }`.
  */
 export function createChat({ clock = systemClock, ...parts }) {
   const lifetime = new AbortController();

@@ -25,6 +25,7 @@ export function createRecentFiles(env, { cache }) {
 
   function forget({ id, attachmentId }) {
     env.files.forget(attachmentId);
+    env.onFileDeleted(id);
     if (notes.delete(id)) changed();
   }
 

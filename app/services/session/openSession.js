@@ -6,7 +6,7 @@ import { createChat } from '../chat';
 import { loadDrafts } from '../drafts';
 import { createFiles } from '../files';
 import { newId } from '../ids';
-import { followChanges } from '../liveUpdates';
+import { followChanges, unlistFile } from '../liveUpdates';
 import { watchForeground, watchNetwork } from '../network';
 import { followInbox } from '../push/inbox';
 import { createPushService } from '../push/PushService';
@@ -29,7 +29,8 @@ export async function openSession({ token, user, onUnauthorized }) {
   const storage = createStorage(userId, signal);
   const queryClient = createQueryClient();
   const files = createFiles({ ...link, userId, api, storage });
-  const chat = createChat({ userId, api, socket, storage, files, newId });
+  const onFileDeleted = (messageId) => unlistFile(queryClient, messageId);
+  const chat = createChat({ userId, api, socket, storage, files, newId, onFileDeleted });
   const [drafts] = await Promise.all([
     loadDrafts(storage),
     persistQueries(queryClient, storage.cache, signal),

@@ -18,6 +18,7 @@ export function createPhone(market, person) {
     files: phoneFiles(person),
     signedOut: false,
 
+    unlisted: [],
     async launch({ offline = false } = {}) {
       life = new AbortController();
       const { signal } = life;
@@ -32,6 +33,7 @@ export function createPhone(market, person) {
         files: phone.files.over(phone.link),
         clock: phone.clock,
         newId: randomUUID,
+        onFileDeleted: (messageId) => phone.unlisted.push(messageId),
       });
       await phone.chat.start();
       if (!offline) await phone.link.mend();
