@@ -124,6 +124,23 @@ test('the freelancer never learns of the shortlist, and can withdraw and apply a
   assert.notEqual((await propose(freelancer, job)).id, proposal.id);
 });
 
+test('a withdrawn proposal says whether its freelancer can apply again', async () => {
+  const author = await market.freelancer();
+  const job = await postJob(client);
+  const first = await propose(author, job);
+  const canReapply = async (reader = author) => (await read(reader, first)).canReapply;
+  assert.equal(await canReapply(), false);
+  await move(author, first, 'withdraw');
+  assert.deepEqual([await canReapply(), await canReapply(client)], [true, false]);
+
+  await author.put(`/blocks/${client.id}`);
+  assert.equal(await canReapply(), false);
+  await author.delete(`/blocks/${client.id}`);
+  assert.equal(await canReapply(), true);
+  await propose(author, job);
+  assert.equal(await canReapply(), false);
+});
+
 test('a declined proposal is final unless the client invites that person', async () => {
   const job = await postJob(client);
   await move(client, await propose(freelancer, job), 'decline');

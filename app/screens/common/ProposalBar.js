@@ -17,7 +17,7 @@ const MOVES = {
     kind: 'reject',
     question: {
       title: 'Decline this proposal?',
-      text: 'The freelancer will be told, and can apply again only if you invite them.',
+      text: 'The freelancer will be told, and can apply again only if you invite them. An offer that they have not answered is withdrawn.',
       action: 'Decline proposal',
       cancel: 'Keep it',
     },
@@ -59,14 +59,13 @@ function Move({ move, id, small }) {
   );
 }
 
-function nextStep(proposal, role) {
-  const { contractId, offerId, canHire, jobId, freelancerId, status, job, bidAmount } = proposal;
+function nextStep(proposal) {
+  const { contractId, offerId, canHire, canReapply, jobId, freelancerId, bidAmount } = proposal;
   if (contractId)
     return { title: 'View contract', to: ROUTES.contract, params: { id: contractId } };
   if (offerId) return { title: 'View offer', to: ROUTES.offer, params: { id: offerId } };
   if (canHire)
     return { title: 'Hire', to: ROUTES.sendOffer, params: { jobId, freelancerId, bid: bidAmount } };
-  const canReapply = role === 'freelancer' && status === 'withdrawn' && job.status === 'open';
   return canReapply && { title: 'Apply again', to: ROUTES.proposalForm, params: { jobId } };
 }
 
@@ -77,7 +76,7 @@ export function ProposalBar({ proposal }) {
   const moves = Object.keys(MOVES).filter((move) => canMoveProposal(move, role, status));
   const canMessage = proposal.canMessage && !freelancer.deleted && !job.deleted;
   const other = role === 'client' ? freelancer : client;
-  const next = nextStep(proposal, role);
+  const next = nextStep(proposal);
   const hasRow = canMessage || moves.length > 0;
   const crowded = moves.length > 1;
   if (!hasRow && !next) return null;

@@ -26,14 +26,19 @@ export async function lockPair(tx, user, otherId) {
   if (!other || other.deletedAt) throw notFound('person');
 }
 
-export async function eitherBlocks({ db }, userId, otherId) {
-  const block = await db
+/** Those of `otherIds` who block this person or are blocked by them. */
+export async function blockedAmong({ db }, userId, otherIds) {
+  if (otherIds.length === 0) return new Set();
+  const rows = await db
     .selectFrom(blockedWith(db, userId).as('blocked'))
     .select('id')
-    .where('id', '=', otherId)
-    .executeTakeFirst();
-  return Boolean(block);
+    .where('id', 'in', otherIds)
+    .execute();
+  return new Set(rows.map(({ id }) => id));
 }
+
+export const eitherBlocks = async (ctx, userId, otherId) =>
+  (await blockedAmong(ctx, userId, [otherId])).size > 0;
 
 export async function refuseIfBlocked(ctx, userId, otherId) {
   if (await eitherBlocks(ctx, userId, otherId)) throw new Refusal('blocked', BLOCKED);

@@ -1,5 +1,6 @@
 import {
   barToOffering,
+  barToProposing,
   OPEN_PROPOSAL,
   PROPOSAL_MOVES,
   proposalStatusFor,
@@ -7,6 +8,7 @@ import {
 import { attachmentsById } from '../attachments/records.js';
 import { listDealings } from '../dealings.js';
 import { profilesById } from '../freelancers/profiles.js';
+import { blockedAmong } from '../people.js';
 import { standingsOf } from '../standing.js';
 import { isoTime, wireAmount } from '../wire.js';
 
@@ -20,8 +22,15 @@ async function present(ctx, rows, user) {
     rows.map(({ freelancerId }) => freelancerId),
   );
   const standings = await standingsOf(ctx, rows);
+  const isTakenBack = ({ status }) => user.role === 'freelancer' && status === 'withdrawn';
+  const blocked = await blockedAmong(
+    ctx,
+    user.id,
+    rows.filter(isTakenBack).map(({ clientId }) => clientId),
+  );
   return rows.map((row, i) => {
-    const { offer, offered, contract, invitation } = standings[i];
+    const standing = { ...standings[i], job: row.job, blocked: blocked.has(row.clientId) };
+    const { offer, offered, contract, invitation } = standing;
     const open = OPEN_PROPOSAL.includes(row.status);
     return {
       ...row,
@@ -31,7 +40,8 @@ async function present(ctx, rows, user) {
       attachment: files.get(row.attachmentId) ?? null,
       offerId: open && offered ? offer.id : null,
       contractId: row.status === 'hired' ? contract.id : null,
-      canHire: user.role === 'client' && open && !barToOffering({ ...standings[i], job: row.job }),
+      canHire: user.role === 'client' && open && !barToOffering(standing),
+      canReapply: isTakenBack(row) && !barToProposing(standing),
       canMessage: user.role === 'client' || Boolean(invitation || offer),
       createdAt: isoTime(row.createdAt),
     };

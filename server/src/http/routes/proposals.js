@@ -18,6 +18,7 @@ const proposalRecord = dealingRecord.extend({
   offerId: uuid.nullable(),
   contractId: uuid.nullable(),
   canHire: z.boolean(),
+  canReapply: z.boolean(),
   canMessage: z.boolean(),
   createdAt: time,
 });
