@@ -10,6 +10,7 @@ import { hideToast, hideToastAbout, toast } from '../utils/toast';
 import { useNews } from '../utils/useNews';
 
 const isInFront = () => focusManager.isFocused();
+const subjectOf = (navigation) => navigation.getCurrentRoute()?.params?.id;
 
 /** A notification counts as read once its subject has been on screen, however it was reached. */
 function useReadOnArrival(subjectId) {
@@ -32,11 +33,15 @@ export function Alerts({ navigation }) {
   const { userId, push } = useSession();
   const subjectId = useSyncExternalStore(
     (listener) => navigation.addListener('state', listener),
-    () => navigation.getCurrentRoute()?.params?.id,
+    () => subjectOf(navigation),
   );
   // Deferred, so that the request is not part of the tap that opens the screen.
   useReadOnArrival(useDeferredValue(subjectId));
-  useEffect(() => hideToastAbout(subjectId), [subjectId]);
+  // On every move, since a conversation and its Files page have the same subject.
+  useEffect(
+    () => navigation.addListener('state', () => hideToastAbout(subjectOf(navigation))),
+    [navigation],
+  );
   // The PushService reads the alert switches from the account, so it is kept fresh.
   useMe();
   // Every screen has its own Offline banner, so it is announced here, once.

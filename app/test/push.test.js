@@ -92,6 +92,15 @@ test("an alert leaves the phone's screen once its news is read in the app", asyn
   await waitFor(() => expect(alertsShown()).toEqual([]));
 });
 
+test('every alert goes once the last notification is read', async () => {
+  await launchRegistered();
+  await sendInvitation();
+  await tap(/^Notifications/);
+  expect(Notifications.dismissAllNotificationsAsync).not.toHaveBeenCalled();
+  await tap(/^Unread\. Daniel Reed invited you/);
+  await waitFor(() => expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled());
+});
+
 test('an alert that launches the app opens its subject, for its owner only', async () => {
   const invitation = await sendInvitation();
   Notifications.getLastNotificationResponse.mockReturnValueOnce(alertAbout(invitation, 'another'));

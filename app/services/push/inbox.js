@@ -16,10 +16,12 @@ const refreshInbox = (queryClient) => markStale(queryClient, { queryKey: ['notif
 /** Marks the notifications with these `ids` read, or all of them, and dismisses their alerts. */
 export async function markRead({ api, queryClient }, ids) {
   await api.notifications.markRead(ids);
-  const newest = queryClient.getQueryData(inboxQuery(api).queryKey)?.items ?? [];
-  for (const { id, refId } of newest) if (ids?.includes(id)) deviceAlerts.dismiss(refId);
-  if (!ids) deviceAlerts.clear();
+  const inbox = () => queryClient.getQueryData(inboxQuery(api).queryKey);
+  for (const { id, refId } of inbox()?.items ?? [])
+    if (ids?.includes(id)) deviceAlerts.dismiss(refId);
   await refreshInbox(queryClient);
+  // An alert that sums up several has no subject to be dismissed by.
+  if (!ids || inbox()?.unreadCount === 0) deviceAlerts.clear();
 }
 
 export function followInbox({ userId, socket, queryClient, signal }) {
