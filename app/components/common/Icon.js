@@ -15,7 +15,7 @@ export function Icon({ name, size = sizes.icon, color = 'text', style }) {
       allowFontScaling={false}
       style={[styles.glyph, { fontSize: size, color: colors[color] ?? color }, style]}
     >
-      {String.fromCodePoint(Ionicons.glyphMap[name])}
+      {String.fromCodePoint(Ionicons.glyphMap[name] ?? Ionicons.glyphMap.help)}
     </Text>
   );
 }
