@@ -152,6 +152,7 @@ test('a proposal is withdrawn, sent again, shortlisted in private and declined',
   await ama.tap('Withdraw');
   await ama.tap('Withdraw proposal');
   await expect(daniel.button(/Ama Owusu.*Withdrawn/)).toBeVisible();
+  await ama.sees('so you can apply again');
   await ama.tap('Apply again');
   await ama.fill({ 'Cover letter': COVER_LETTER, 'Your bid': '$260' });
   await ama.tap('Send proposal');
@@ -170,4 +171,8 @@ test('a proposal is withdrawn, sent again, shortlisted in private and declined',
   await ama.alert('Daniel Reed declined your proposal').click();
   await ama.sees('You can apply again only if they invite you');
   await ama.inspect('proposal-declined');
+
+  await ama.page.goto(`${market.url}/app/proposals/${proposal.id}`);
+  await ama.sees('Open the job to see where you stand.');
+  await expect(ama.button('Apply again')).toHaveCount(0);
 });

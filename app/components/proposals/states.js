@@ -9,8 +9,12 @@ const LOOKS = {
 const OFFERED = { tone: 'success', icon: 'gift' };
 
 const ended = ({ status }) => `The job has been ${status}.`;
+const stillOpen = (canReapply) =>
+  canReapply
+    ? 'The job is still open, so you can apply again.'
+    : 'Open the job to see where you stand.';
 
-/** Each takes the other person's name and the job, and gives a title and a line. */
+/** Each takes the other person's name, the job and `canReapply`, and gives a title and a line. */
 const WORDS = {
   freelancer: {
     submitted: (name) => ['Submitted', `You will be notified when ${name} answers.`],
@@ -20,9 +24,9 @@ const WORDS = {
       `${name} declined this proposal`,
       job.status === 'open' ? 'You can apply again only if they invite you.' : ended(job),
     ],
-    withdrawn: (_, job) => [
+    withdrawn: (_, job, canReapply) => [
       'This proposal was withdrawn',
-      job.status === 'open' ? 'The job is still open, so you can apply again.' : ended(job),
+      job.status === 'open' ? stillOpen(canReapply) : ended(job),
     ],
   },
   client: {
@@ -39,9 +43,9 @@ const WORDS = {
 export const badgeOf = ({ status }) => LOOKS[status];
 
 /** The props of its Banner. */
-export function bannerOf({ status, offerId, job, client, freelancer }, role) {
+export function bannerOf({ status, offerId, canReapply, job, client, freelancer }, role) {
   const { displayName } = role === 'client' ? freelancer : client;
   const { tone, icon } = offerId ? OFFERED : LOOKS[status];
-  const [title, text] = WORDS[role][offerId ? 'offered' : status](displayName, job);
+  const [title, text] = WORDS[role][offerId ? 'offered' : status](displayName, job, canReapply);
   return { tone, icon, title, text };
 }
