@@ -127,7 +127,7 @@ test('a message has a banner and one row, unless its conversation is on screen',
 
   await client.say('Either suits me.');
   await ama.sees('Either suits me.');
-  expect(await ama.button(/Daniel Reed ?Either suits me/).count()).toBe(0);
+  expect(await ama.alert('Either suits me').count()).toBe(0);
   // A message counts as read once it has been in view for a moment.
   await expect.poll(async () => (await client.conversation()).peerReadSeq).toBe(3);
   await ama.tap('Back');

@@ -43,7 +43,7 @@ test('switching on new jobs brings an alert for a matching one', async ({ open, 
   await expect(phone.text('Add skills')).toBeHidden();
 
   await postJob(await market.client());
-  await phone.tap(/posted a job that matches your skills/);
+  await phone.alert('posted a job that matches your skills').click();
   await expect(phone.heading('Logo redesign')).toBeVisible();
 });
 

@@ -31,9 +31,12 @@ export function phoneOn(page, area = page) {
     area.getByRole(kind, { name, exact: true }).filter({ visible: true });
   // Covered tabs stay in the page, hidden only from assistive technology.
   const onScreen = page.locator(':visible:not([aria-hidden=true] *)');
+  // A banner comes and goes, and repeats the words of the row that it is about.
+  const notToast = page.locator(':not([role=alert] > :only-child)');
   const phone = {
     page,
-    button: role('button'),
+    /** A button of the screen. A toast is found with `alert`. */
+    button: (name) => role('button')(name).and(notToast),
     radio: role('radio'),
     heading: role('heading'),
     tab: (title) => role('tab')(new RegExp(`^${title}`)),
